@@ -1,0 +1,36 @@
+from dataclasses import dataclass
+from datetime import date
+
+from fernpay.contracts.models import Contract, ContractStatus
+from fernpay.contracts.pay_calendar import get_next_payday
+from fernpay.ledger.accounts import get_wallet
+from fernpay.ledger.models import Transaction, Wallet
+from fernpay.users.models import User
+
+RECENT_TRANSACTION_COUNT = 5
+
+
+@dataclass(frozen=True)
+class Home:
+    wallet: Wallet
+    transactions: list[Transaction]
+    next_payday: date | None
+    unsigned_contracts: list[Contract]
+
+
+def get_home(*, user: User) -> Home:
+    wallet = get_wallet(user=user)
+    transactions = wallet.transactions.order_by("-created_at", "-id")[:RECENT_TRANSACTION_COUNT]
+    contracts = list(user.contracts.select_related("employer"))
+    today = user.get_today()
+    paydays = [get_next_payday(contract=contract, today=today) for contract in contracts]
+    return Home(
+        wallet=wallet,
+        transactions=list(transactions),
+        next_payday=min(filter(None, paydays), default=None),
+        unsigned_contracts=[
+            contract
+            for contract in contracts
+            if contract.status == ContractStatus.PENDING_SIGNATURE
+        ],
+    )

@@ -1,0 +1,46 @@
+from uuid import UUID
+
+from django.db.models import QuerySet
+from django.shortcuts import get_object_or_404
+from drf_spectacular.utils import extend_schema, extend_schema_view
+from rest_framework.generics import ListAPIView
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from fernpay.activity.filters import TransactionFilter
+from fernpay.activity.selectors import get_home
+from fernpay.activity.serializers import (
+    HomeSerializer,
+    TransactionDetailSerializer,
+    TransactionSerializer,
+)
+from fernpay.core.pagination import NewestFirstPagination
+from fernpay.ledger.models import Transaction
+from fernpay.users.authentication import get_user
+
+
+class HomeView(APIView):
+    @extend_schema(operation_id="getHome", responses=HomeSerializer)
+    def get(self, request: Request) -> Response:
+        return Response(HomeSerializer(get_home(user=get_user(request))).data)
+
+
+@extend_schema_view(get=extend_schema(operation_id="listTransactions"))
+class TransactionListView(ListAPIView[Transaction]):
+    # drf-spectacular reads the model from this attribute; requests use get_queryset.
+    queryset = Transaction.objects.none()
+    serializer_class = TransactionSerializer
+    pagination_class = NewestFirstPagination
+    filterset_class = TransactionFilter
+
+    def get_queryset(self) -> QuerySet[Transaction]:
+        return get_user(self.request).wallet.transactions.all()
+
+
+class TransactionDetailView(APIView):
+    @extend_schema(operation_id="getTransaction", responses=TransactionDetailSerializer)
+    def get(self, request: Request, transaction_id: UUID) -> Response:
+        transactions = Transaction.objects.filter(wallet__user=get_user(request))
+        transaction = get_object_or_404(transactions.select_related("original"), id=transaction_id)
+        return Response(TransactionDetailSerializer(transaction).data)

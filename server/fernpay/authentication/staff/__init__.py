@@ -1,0 +1,1 @@
+"""Sign-in to the two consoles."""

@@ -1,0 +1,28 @@
+from uuid import UUID
+
+from django.shortcuts import get_object_or_404
+
+from fernpay.contracts.models import Contract
+from fernpay.core.errors import DomainError
+from fernpay.users.models import User
+
+
+def is_awaiting_invitation(*, user: User) -> bool:
+    return not user.contracts.exists()
+
+
+def resolve_signed_contract(*, user: User, contract_id: UUID | None) -> Contract:
+    """Return the contract that an expense or a leave request belongs to.
+
+    `contract_id` may be None if `user` has only ever signed one contract.
+    """
+    contracts = user.contracts.filter(signed_at__isnull=False).select_related("employer")
+    if contract_id is not None:
+        return get_object_or_404(contracts, id=contract_id)
+    match list(contracts[:2]):
+        case [contract]:
+            return contract
+        case []:
+            raise DomainError("no_contract", "You need a signed contract first.")
+        case _:
+            raise DomainError("contract_required", "Choose a contract.", field="contract_id")

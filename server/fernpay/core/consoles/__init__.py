@@ -1,0 +1,1 @@
+"""Parts that the employer console and the operator console share."""

@@ -1,0 +1,125 @@
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+from typing import Any, cast
+from uuid import UUID
+
+from django.contrib import messages
+from django.db.models import Model
+from django.http import Http404, HttpRequest, HttpResponse
+from django.shortcuts import redirect
+from django.template.response import TemplateResponse
+from django.urls import reverse
+from unfold.admin import ModelAdmin
+
+from fernpay.core.consoles.forms import ActionForm
+from fernpay.core.errors import DomainError
+from fernpay.core.idempotency import run_once
+
+
+@dataclass(frozen=True)
+class ActionResult:
+    """`message` is shown to the admin and written to the audit log against `subject`."""
+
+    subject: Model
+    message: str
+    redirect_url: str = ""
+
+
+class ServiceAdmin(ModelAdmin):
+    """Read-only list and detail pages. Each write is an action that calls a service."""
+
+    list_per_page = 50
+    show_full_result_count = False
+
+    def has_module_permission(self, request: HttpRequest) -> bool:
+        return bool(self.admin_site.has_permission(request))
+
+    def has_view_permission(self, request: HttpRequest, obj: Any = None) -> bool:
+        return bool(self.admin_site.has_permission(request))
+
+    def has_add_permission(self, request: HttpRequest) -> bool:
+        return False
+
+    def has_change_permission(self, request: HttpRequest, obj: Any = None) -> bool:
+        return False
+
+    def has_delete_permission(self, request: HttpRequest, obj: Any = None) -> bool:
+        return False
+
+    def get_object_or_404(self, request: HttpRequest, object_id: str) -> Any:
+        instance = self.get_object(request, object_id)
+        if instance is None:
+            raise Http404
+        return instance
+
+    def get_page_url(self, view_name: str, *args: Any) -> str:
+        """Return the URL of one of this model's pages, such as "changelist" or "change"."""
+        route_name = f"{self.opts.app_label}_{self.opts.model_name}_{view_name}"
+        return reverse(f"{self.admin_site.name}:{route_name}", args=args)
+
+    def render_page(
+        self, request: HttpRequest, template_name: str, context: dict[str, Any]
+    ) -> TemplateResponse:
+        request.current_app = self.admin_site.name
+        site_context = {**self.admin_site.each_context(request), "opts": self.opts}
+        return TemplateResponse(request, template_name, {**site_context, **context})
+
+    def run_action(
+        self,
+        request: HttpRequest,
+        *,
+        title: str,
+        submit_label: str,
+        submit: Callable[[dict[str, Any]], ActionResult],
+        form_class: Callable[..., ActionForm] = ActionForm,
+        initial: dict[str, Any] | None = None,
+        description: str = "",
+        summary: Sequence[tuple[str, object]] = (),
+        is_destructive: bool = False,
+        template_name: str = "core/consoles/action.html",
+        extra_context: dict[str, Any] | None = None,
+    ) -> HttpResponse:
+        """Show a form, and on a valid POST call `submit` once with its cleaned data."""
+        if request.method == "POST":
+            form = form_class(request.POST, request.FILES)
+        else:
+            form = form_class(initial=initial)
+        if form.is_valid():
+            try:
+                return self._submit_once(request, form, submit)
+            except DomainError as error:
+                form.add_domain_error(error)
+        context = {
+            "title": title,
+            "description": description,
+            "summary": summary,
+            "form": form,
+            "submit_label": submit_label,
+            "is_destructive": is_destructive,
+            "cancel_url": self.get_page_url("changelist"),
+            **(extra_context or {}),
+        }
+        return self.render_page(request, template_name, context)
+
+    def _submit_once(
+        self,
+        request: HttpRequest,
+        form: ActionForm,
+        submit: Callable[[dict[str, Any]], ActionResult],
+    ) -> HttpResponse:
+        values = dict(form.cleaned_data)
+        idempotency_key = values.pop("idempotency_key")
+
+        def submit_and_log() -> dict[str, str]:
+            result = submit(values)
+            self.log_change(request, result.subject, result.message)
+            return {"message": result.message, "redirect_url": result.redirect_url}
+
+        outcome = run_once(
+            owner_id=cast(UUID, request.user.pk),
+            key=str(idempotency_key),
+            payload=[request.path, values],
+            operation=submit_and_log,
+        )
+        messages.success(request, outcome["message"])
+        return redirect(outcome["redirect_url"] or self.get_page_url("changelist"))

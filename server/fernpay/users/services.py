@@ -1,0 +1,28 @@
+from typing import TypedDict, Unpack
+
+from fernpay.core.errors import DomainError
+from fernpay.users.models import User
+
+
+class ProfileChanges(TypedDict, total=False):
+    full_name: str
+    country: str
+    time_zone: str
+    theme_pref: str
+
+
+def update_profile(*, user: User, **changes: Unpack[ProfileChanges]) -> User:
+    User.objects.filter(id=user.id).update(**changes)
+    user.refresh_from_db()
+    return user
+
+
+def set_suspension(*, user: User, reason: str) -> None:
+    """Suspend the withdrawals and card spends of `user`. An empty `reason` lifts the suspension."""
+    user.suspension_reason = reason
+    user.save(update_fields=["suspension_reason"])
+
+
+def check_not_suspended(*, user: User) -> None:
+    if user.suspension_reason:
+        raise DomainError("account_suspended", f"Your account is paused: {user.suspension_reason}")

@@ -1,0 +1,902 @@
+openapi: 3.0.3
+info:
+  title: Fernpay API
+  version: 1.0.0
+paths:
+  /countries:
+    get:
+      operationId: listCountries
+      tags:
+      - core
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Country'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /currencies:
+    get:
+      operationId: listCurrencies
+      tags:
+      - core
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Currency'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /fx:
+    get:
+      operationId: getFxRates
+      tags:
+      - fx
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FxRates'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /home:
+    get:
+      operationId: getHome
+      tags:
+      - activity
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Home'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /me:
+    get:
+      operationId: getProfile
+      tags:
+      - users
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateProfile
+      tags:
+      - users
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfileRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /session:
+    get:
+      operationId: getSession
+      description: Returns the signed-in worker.
+      tags:
+      - authentication
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createSession
+      description: Signs in with a Google ID token.
+      tags:
+      - authentication
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInRequest'
+        required: true
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewSession'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteSession
+      description: Signs this device out.
+      tags:
+      - authentication
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /session/step-up:
+    post:
+      operationId: createStepUpToken
+      tags:
+      - authentication
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StepUpRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StepUp'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /transactions:
+    get:
+      operationId: listTransactions
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: search
+        schema:
+          type: string
+        description: Part of the counterparty, ignoring letter case and accents.
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 79992b2df2999e63
+          enum:
+          - completed
+          - failed
+          - pending
+          - processing
+          - reversed
+      - in: query
+        name: type
+        schema:
+          type: string
+          x-spec-enum-id: 3e0a5599d3a6651c
+          enum:
+          - card_spend
+          - fee
+          - insurance_premium
+          - payroll_in
+          - refund
+          - withdrawal
+      tags:
+      - activity
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTransactionList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /transactions/{transaction_id}:
+    get:
+      operationId: getTransaction
+      parameters:
+      - in: path
+        name: transaction_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - activity
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TransactionDetail'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+components:
+  schemas:
+    AddressFieldFormat:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        label:
+          type: string
+        isRequired:
+          type: boolean
+        example:
+          type: string
+      required:
+      - example
+      - isRequired
+      - label
+    Country:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        code:
+          type: string
+        name:
+          type: string
+        currency:
+          type: string
+        region:
+          allOf:
+          - $ref: '#/components/schemas/AddressFieldFormat'
+          nullable: true
+        postalCode:
+          allOf:
+          - $ref: '#/components/schemas/AddressFieldFormat'
+          nullable: true
+      required:
+      - code
+      - currency
+      - name
+      - postalCode
+      - region
+    Currency:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        code:
+          type: string
+        name:
+          type: string
+        digits:
+          type: integer
+        isStablecoin:
+          type: boolean
+      required:
+      - code
+      - digits
+      - isStablecoin
+      - name
+    ErrorBody:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        code:
+          type: string
+        reason:
+          type: string
+        fieldErrors:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - code
+      - fieldErrors
+      - reason
+    FxRates:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        base:
+          type: string
+        rates:
+          type: object
+          additionalProperties:
+            type: number
+            format: double
+        fetchedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Time of the oldest rate.
+      required:
+      - base
+      - fetchedAt
+      - rates
+    Home:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        wallet:
+          $ref: '#/components/schemas/Wallet'
+        transactions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Transaction'
+        nextPayday:
+          type: string
+          format: date
+          nullable: true
+        unsignedContracts:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnsignedContract'
+      required:
+      - nextPayday
+      - transactions
+      - unsignedContracts
+      - wallet
+    NewSession:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        awaiting:
+          type: boolean
+          description: True while the worker has no contract.
+        user:
+          $ref: '#/components/schemas/User'
+        sessionToken:
+          type: string
+        deviceSecret:
+          type: string
+      required:
+      - awaiting
+      - deviceSecret
+      - sessionToken
+      - user
+    PaginatedTransactionList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Transaction'
+        next:
+          type: string
+          nullable: true
+    PatchedProfileRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        fullName:
+          type: string
+          minLength: 1
+          maxLength: 200
+        country:
+          type: string
+          minLength: 1
+        timeZone:
+          type: string
+          minLength: 1
+        themePref:
+          enum:
+          - system
+          - light
+          - dark
+          type: string
+          x-spec-enum-id: 37a5dcfe86772478
+    Session:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        awaiting:
+          type: boolean
+          description: True while the worker has no contract.
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - awaiting
+      - user
+    SignInRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        idToken:
+          type: string
+          minLength: 1
+          maxLength: 8192
+        deviceName:
+          type: string
+          default: ''
+          maxLength: 100
+        country:
+          type: string
+          default: ''
+          maxLength: 8
+        timeZone:
+          type: string
+          default: ''
+          maxLength: 64
+      required:
+      - idToken
+    StepUp:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        stepUpToken:
+          type: string
+          readOnly: true
+      required:
+      - stepUpToken
+    StepUpRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        deviceSecret:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 100
+      required:
+      - deviceSecret
+    TimelineStep:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        title:
+          type: string
+        state:
+          enum:
+          - done
+          - current
+          - upcoming
+          - failed
+          type: string
+          x-spec-enum-id: e7dce3c74df0e3b9
+        occurredAt:
+          type: string
+          format: date-time
+          nullable: true
+        expectedOn:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - expectedOn
+      - occurredAt
+      - state
+      - title
+    Transaction:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          enum:
+          - payroll_in
+          - card_spend
+          - withdrawal
+          - insurance_premium
+          - refund
+          - fee
+          type: string
+          x-spec-enum-id: 3e0a5599d3a6651c
+          readOnly: true
+        status:
+          enum:
+          - pending
+          - processing
+          - completed
+          - failed
+          - reversed
+          type: string
+          x-spec-enum-id: 79992b2df2999e63
+          readOnly: true
+        statusText:
+          type: string
+          readOnly: true
+        amountCents:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: -9223372036854775808
+          format: int64
+          readOnly: true
+          description: Negative for an outflow.
+        counterparty:
+          type: string
+          readOnly: true
+          description: 'Never personal data: the ledger outlives deletion.'
+        failureReason:
+          type: string
+          readOnly: true
+        foreignAmount:
+          type: string
+          nullable: true
+          readOnly: true
+        foreignCurrency:
+          type: string
+          readOnly: true
+          description: Currency at the counterparty.
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        settledAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - amountCents
+      - counterparty
+      - createdAt
+      - failureReason
+      - foreignAmount
+      - foreignCurrency
+      - id
+      - settledAt
+      - status
+      - statusText
+      - type
+    TransactionDetail:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          enum:
+          - payroll_in
+          - card_spend
+          - withdrawal
+          - insurance_premium
+          - refund
+          - fee
+          type: string
+          x-spec-enum-id: 3e0a5599d3a6651c
+          readOnly: true
+        status:
+          enum:
+          - pending
+          - processing
+          - completed
+          - failed
+          - reversed
+          type: string
+          x-spec-enum-id: 79992b2df2999e63
+          readOnly: true
+        statusText:
+          type: string
+          readOnly: true
+        amountCents:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: -9223372036854775808
+          format: int64
+          readOnly: true
+          description: Negative for an outflow.
+        counterparty:
+          type: string
+          readOnly: true
+          description: 'Never personal data: the ledger outlives deletion.'
+        failureReason:
+          type: string
+          readOnly: true
+        foreignAmount:
+          type: string
+          nullable: true
+          readOnly: true
+        foreignCurrency:
+          type: string
+          readOnly: true
+          description: Currency at the counterparty.
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        settledAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        timeline:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimelineStep'
+          readOnly: true
+        original:
+          allOf:
+          - $ref: '#/components/schemas/Transaction'
+          readOnly: true
+          nullable: true
+        refunds:
+          type: array
+          items:
+            $ref: '#/components/schemas/Transaction'
+          readOnly: true
+      required:
+      - amountCents
+      - counterparty
+      - createdAt
+      - failureReason
+      - foreignAmount
+      - foreignCurrency
+      - id
+      - original
+      - refunds
+      - settledAt
+      - status
+      - statusText
+      - timeline
+      - type
+    UnsignedContract:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        role:
+          type: string
+          readOnly: true
+          maxLength: 200
+        employerName:
+          type: string
+          readOnly: true
+      required:
+      - employerName
+      - id
+      - role
+    User:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+          description: In lower case.
+          maxLength: 254
+        isEmailConfirmed:
+          type: boolean
+          readOnly: true
+          description: Google is authoritative for the address, or a link confirmed
+            it.
+        fullName:
+          type: string
+          readOnly: true
+          maxLength: 200
+        country:
+          type: string
+          readOnly: true
+          maxLength: 2
+        timeZone:
+          type: string
+          readOnly: true
+          maxLength: 64
+        themePref:
+          enum:
+          - system
+          - light
+          - dark
+          type: string
+          x-spec-enum-id: 37a5dcfe86772478
+          readOnly: true
+        deletionStatus:
+          enum:
+          - none
+          - requested
+          - processing
+          - done
+          type: string
+          x-spec-enum-id: d59dd20a017a3435
+          readOnly: true
+        suspensionReason:
+          type: string
+          readOnly: true
+          description: If set, withdrawals and card spends are refused.
+          maxLength: 300
+        supportEmail:
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - country
+      - createdAt
+      - deletionStatus
+      - email
+      - fullName
+      - id
+      - isEmailConfirmed
+      - supportEmail
+      - suspensionReason
+      - themePref
+      - timeZone
+    Wallet:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        currency:
+          type: string
+          readOnly: true
+          default: USD
+        availableCents:
+          type: integer
+          readOnly: true
+        pendingCents:
+          type: integer
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - availableCents
+      - currency
+      - id
+      - pendingCents
+      - updatedAt
+  securitySchemes:
+    sessionToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
