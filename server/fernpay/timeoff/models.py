@@ -1,0 +1,107 @@
+from django.contrib.postgres.constraints import ExclusionConstraint
+from django.contrib.postgres.fields import DateRangeField, RangeBoundary, RangeOperators
+from django.db import models
+from django.db.models import F, Func, Q
+
+from fernpay.contracts.models import Contract
+from fernpay.core.dates import format_date
+from fernpay.core.models import BaseModel
+from fernpay.users.models import StaffUser
+
+
+class LeaveType(models.TextChoices):
+    ANNUAL = "annual"
+    SICK = "sick"
+    UNPAID = "unpaid"
+    OTHER = "other"
+
+
+class TimeOffStatus(models.TextChoices):
+    PENDING = "pending"
+    APPROVED = "approved"
+    REJECTED = "rejected"
+    CANCELLED = "cancelled"
+
+
+# A request in one of these statuses occupies its dates and counts against the balance.
+ACTIVE_STATUSES = (TimeOffStatus.PENDING, TimeOffStatus.APPROVED)
+
+
+class TimeOffRequest(BaseModel):
+    contract = models.ForeignKey(
+        Contract, on_delete=models.PROTECT, related_name="time_off_requests"
+    )
+    leave_type = models.CharField(choices=LeaveType)
+    status = models.CharField(choices=TimeOffStatus)
+    start_date = models.DateField()
+    end_date = models.DateField()
+    half_day = models.BooleanField(default=False)
+    days = models.DecimalField(max_digits=4, decimal_places=1, help_text="Working days.")
+    note = models.CharField(max_length=1000, blank=True)
+    reviewer = models.ForeignKey(StaffUser, null=True, on_delete=models.PROTECT, related_name="+")
+    reviewer_note = models.CharField(max_length=1000, blank=True)
+    reviewed_at = models.DateTimeField(
+        null=True, help_text="A cancelled request has it only if an admin revoked it."
+    )
+
+    class Meta:
+        verbose_name = "time off request"
+        verbose_name_plural = "time off"
+        indexes = [
+            models.Index(fields=["contract", "-start_date", "-id"], name="time_off_latest_first"),
+            models.Index(fields=["status", "start_date"], name="time_off_review_queue"),
+        ]
+        constraints = [
+            models.CheckConstraint(
+                condition=Q(end_date__gte=F("start_date")), name="time_off_dates_ordered"
+            ),
+            models.CheckConstraint(
+                condition=Q(half_day=False) | Q(end_date=F("start_date")),
+                name="time_off_half_day_is_one_date",
+            ),
+            models.CheckConstraint(condition=Q(days__gt=0), name="time_off_days_positive"),
+            ExclusionConstraint(
+                name="time_off_no_overlap",
+                expressions=[
+                    ("contract", RangeOperators.EQUAL),
+                    (
+                        Func(
+                            "start_date",
+                            "end_date",
+                            RangeBoundary(inclusive_upper=True),
+                            function="daterange",
+                            output_field=DateRangeField(),
+                        ),
+                        RangeOperators.OVERLAPS,
+                    ),
+                ],
+                condition=Q(status__in=ACTIVE_STATUSES),
+            ),
+        ]
+
+    def __str__(self) -> str:
+        return f"{self.get_leave_type_display()} leave, {self.format_dates()}"
+
+    def format_dates(self) -> str:
+        if self.start_date == self.end_date:
+            return format_date(self.start_date)
+        return f"{format_date(self.start_date)} to {format_date(self.end_date)}"
+
+
+class LeaveEntitlement(BaseModel):
+    """Replaces the contract's `annual_leave_days` for one calendar year."""
+
+    contract = models.ForeignKey(
+        Contract, on_delete=models.PROTECT, related_name="leave_entitlements"
+    )
+    year = models.PositiveSmallIntegerField()
+    days = models.DecimalField(max_digits=4, decimal_places=1)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["contract", "year"], name="leave_entitlement_unique"),
+            models.CheckConstraint(condition=Q(days__gte=0), name="leave_entitlement_not_negative"),
+        ]
+
+    def __str__(self) -> str:
+        return f"Annual leave in {self.year}"
