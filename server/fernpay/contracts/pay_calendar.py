@@ -1,6 +1,8 @@
 from dataclasses import dataclass
 from datetime import date, timedelta
 
+from django.utils import timezone
+
 from fernpay.contracts.models import Contract, ContractStatus, ContractType, PayFrequency
 from fernpay.core.dates import ONE_DAY, get_last_working_day, get_month_end
 
@@ -35,6 +37,11 @@ def get_contract_period(*, contract: Contract, day: date) -> PayPeriod:
     return get_pay_period(
         day=day, frequency=contract.pay_frequency, anchor_date=contract.employer.pay_anchor_date
     )
+
+
+def get_contract_today(*, contract: Contract) -> date:
+    """Return the worker's date, or the UTC date while `contract` has no worker."""
+    return contract.user.get_today() if contract.user else timezone.localdate()
 
 
 def get_next_payday(*, contract: Contract, today: date) -> date | None:

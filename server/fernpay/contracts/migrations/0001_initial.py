@@ -2,6 +2,8 @@ import uuid
 
 import django.db.models.deletion
 import django.utils.timezone
+import pgtrigger.compiler
+import pgtrigger.migrations
 from django.conf import settings
 from django.db import migrations, models
 
@@ -16,6 +18,37 @@ class Migration(migrations.Migration):
     ]
 
     operations = [
+        migrations.CreateModel(
+            name="Employer",
+            fields=[
+                (
+                    "id",
+                    models.UUIDField(
+                        default=uuid.uuid4, editable=False, primary_key=True, serialize=False
+                    ),
+                ),
+                (
+                    "created_at",
+                    models.DateTimeField(default=django.utils.timezone.now, editable=False),
+                ),
+                ("name", models.CharField(max_length=200, unique=True)),
+                (
+                    "pay_anchor_date",
+                    models.DateField(help_text="First day of any weekly or biweekly pay period."),
+                ),
+                (
+                    "funding_account",
+                    models.OneToOneField(
+                        on_delete=django.db.models.deletion.PROTECT,
+                        related_name="+",
+                        to="ledger.ledgeraccount",
+                    ),
+                ),
+            ],
+            options={
+                "abstract": False,
+            },
+        ),
         migrations.CreateModel(
             name="Contract",
             fields=[
@@ -54,7 +87,13 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("start_date", models.DateField()),
-                ("end_date", models.DateField(null=True)),
+                (
+                    "end_date",
+                    models.DateField(
+                        help_text="Before `start_date` if the contract was terminated before it began.",
+                        null=True,
+                    ),
+                ),
                 (
                     "base_salary_minor",
                     models.BigIntegerField(help_text="Per pay period, until a salary change."),
@@ -78,6 +117,41 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 (
+                    "signed_name",
+                    models.CharField(
+                        blank=True,
+                        help_text="As the worker typed it. Empty if signed elsewhere.",
+                        max_length=200,
+                    ),
+                ),
+                ("declined_at", models.DateTimeField(null=True)),
+                (
+                    "termination_note",
+                    models.CharField(
+                        blank=True,
+                        help_text="The worker's if declined, otherwise the employer's.",
+                        max_length=500,
+                    ),
+                ),
+                (
+                    "revision",
+                    models.PositiveIntegerField(
+                        default=1,
+                        help_text="Identifies the terms and document that the worker reads and signs.",
+                    ),
+                ),
+                (
+                    "document",
+                    models.FileField(
+                        blank=True,
+                        help_text="Empty until uploaded or first rendered.",
+                        upload_to="",
+                    ),
+                ),
+                ("document_sha256", models.CharField(blank=True, max_length=64)),
+                ("is_document_uploaded", models.BooleanField(default=False)),
+                ("is_invitation_pending", models.BooleanField(default=False)),
+                (
                     "user",
                     models.ForeignKey(
                         help_text="Empty until a worker proves that `email` is theirs.",
@@ -87,82 +161,15 @@ class Migration(migrations.Migration):
                         to="users.user",
                     ),
                 ),
-            ],
-        ),
-        migrations.CreateModel(
-            name="Allowance",
-            fields=[
                 (
-                    "id",
-                    models.UUIDField(
-                        default=uuid.uuid4, editable=False, primary_key=True, serialize=False
-                    ),
-                ),
-                (
-                    "created_at",
-                    models.DateTimeField(default=django.utils.timezone.now, editable=False),
-                ),
-                ("name", models.CharField(max_length=100)),
-                (
-                    "amount_minor",
-                    models.PositiveBigIntegerField(help_text="In the contract's pay currency."),
-                ),
-                (
-                    "frequency",
-                    models.CharField(choices=[("monthly", "Monthly"), ("one_off", "One-off")]),
-                ),
-                (
-                    "contract",
+                    "employer",
                     models.ForeignKey(
                         on_delete=django.db.models.deletion.PROTECT,
-                        related_name="allowances",
-                        to="contracts.contract",
+                        related_name="contracts",
+                        to="contracts.employer",
                     ),
                 ),
             ],
-            options={
-                "ordering": ["created_at"],
-            },
-        ),
-        migrations.CreateModel(
-            name="Employer",
-            fields=[
-                (
-                    "id",
-                    models.UUIDField(
-                        default=uuid.uuid4, editable=False, primary_key=True, serialize=False
-                    ),
-                ),
-                (
-                    "created_at",
-                    models.DateTimeField(default=django.utils.timezone.now, editable=False),
-                ),
-                ("name", models.CharField(max_length=200, unique=True)),
-                (
-                    "pay_anchor_date",
-                    models.DateField(help_text="First day of any weekly or biweekly pay period."),
-                ),
-                (
-                    "funding_account",
-                    models.OneToOneField(
-                        on_delete=django.db.models.deletion.PROTECT,
-                        related_name="+",
-                        to="ledger.ledgeraccount",
-                    ),
-                ),
-            ],
-            options={
-                "abstract": False,
-            },
-        ),
-        migrations.AddField(
-            model_name="contract",
-            name="employer",
-            field=models.ForeignKey(
-                on_delete=django.db.models.deletion.PROTECT,
-                related_name="contracts",
-                to="contracts.employer",
-            ),
         ),
         migrations.CreateModel(
             name="EmployerMembership",
@@ -227,6 +234,52 @@ class Migration(migrations.Migration):
             },
         ),
         migrations.CreateModel(
+            name="Allowance",
+            fields=[
+                (
+                    "id",
+                    models.UUIDField(
+                        default=uuid.uuid4, editable=False, primary_key=True, serialize=False
+                    ),
+                ),
+                (
+                    "created_at",
+                    models.DateTimeField(default=django.utils.timezone.now, editable=False),
+                ),
+                ("name", models.CharField(max_length=100)),
+                (
+                    "amount_minor",
+                    models.PositiveBigIntegerField(help_text="In the contract's pay currency."),
+                ),
+                (
+                    "frequency",
+                    models.CharField(choices=[("monthly", "Monthly"), ("one_off", "One-off")]),
+                ),
+                (
+                    "start_date",
+                    models.DateField(help_text="First day on which a monthly allowance accrues."),
+                ),
+                ("end_date", models.DateField(help_text="Last such day.", null=True)),
+                (
+                    "contract",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.PROTECT,
+                        related_name="allowances",
+                        to="contracts.contract",
+                    ),
+                ),
+            ],
+            options={
+                "ordering": ["created_at"],
+                "constraints": [
+                    models.CheckConstraint(
+                        condition=models.Q(("end_date__gte", models.F("start_date"))),
+                        name="allowance_dates_ordered",
+                    )
+                ],
+            },
+        ),
+        migrations.CreateModel(
             name="Deposit",
             fields=[
                 (
@@ -270,10 +323,22 @@ class Migration(migrations.Migration):
                 ],
             },
         ),
+        migrations.AddIndex(
+            model_name="contract",
+            index=models.Index(
+                condition=models.Q(("is_invitation_pending", True)),
+                fields=["created_at"],
+                name="contract_invitation_queue",
+            ),
+        ),
         migrations.AddConstraint(
             model_name="contract",
             constraint=models.CheckConstraint(
-                condition=models.Q(("end_date__gte", models.F("start_date"))),
+                condition=models.Q(
+                    ("end_date__gte", models.F("start_date")),
+                    ("status", "terminated"),
+                    _connector="OR",
+                ),
                 name="contract_dates_ordered",
             ),
         ),
@@ -282,6 +347,21 @@ class Migration(migrations.Migration):
             constraint=models.CheckConstraint(
                 condition=models.Q(("base_salary_minor__gte", 0)),
                 name="contract_salary_not_negative",
+            ),
+        ),
+        pgtrigger.migrations.AddTrigger(
+            model_name="contract",
+            trigger=pgtrigger.compiler.Trigger(
+                name="signed_document_immutable",
+                sql=pgtrigger.compiler.UpsertTriggerSql(
+                    condition='WHEN (NOT (OLD."signed_name" = \'\') AND (OLD."document" IS DISTINCT FROM (NEW."document") OR OLD."document_sha256" IS DISTINCT FROM (NEW."document_sha256")))',
+                    func="RAISE EXCEPTION 'pgtrigger: Cannot update rows from % table', TG_TABLE_NAME;",
+                    hash="a5fa95df7c34c93f2db4a5fa55f34fe91139fa8d",
+                    operation="UPDATE",
+                    pgid="pgtrigger_signed_document_immutable_4b942",
+                    table="contracts_contract",
+                    when="BEFORE",
+                ),
             ),
         ),
         migrations.AddConstraint(

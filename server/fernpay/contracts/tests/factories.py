@@ -5,6 +5,8 @@ from django.utils import timezone
 from factory.django import DjangoModelFactory
 
 from fernpay.contracts.models import (
+    Allowance,
+    AllowanceFrequency,
     Contract,
     ContractStatus,
     ContractType,
@@ -53,3 +55,21 @@ class ContractFactory(DjangoModelFactory):
     pay_frequency = PayFrequency.MONTHLY
     annual_leave_days = 20
     signed_at = factory.LazyFunction(timezone.now)
+
+
+class OfferFactory(ContractFactory):
+    status = ContractStatus.PENDING_SIGNATURE
+    signed_at = None
+
+
+class AllowanceFactory(DjangoModelFactory):
+    """$150 a month for the whole contract."""
+
+    class Meta:
+        model = Allowance
+
+    contract = factory.SubFactory(ContractFactory)
+    name = "Home office"
+    amount_minor = 15_000
+    frequency = AllowanceFrequency.MONTHLY
+    start_date = factory.SelfAttribute("contract.start_date")
