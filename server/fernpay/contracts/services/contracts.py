@@ -18,7 +18,7 @@ from fernpay.contracts.models import (
 from fernpay.contracts.notices import notify_worker
 from fernpay.contracts.pay_calendar import get_contract_period, get_contract_today
 from fernpay.contracts.services.linking import link_contracts
-from fernpay.contracts.services.revisions import lock_open_contract, start_revision
+from fernpay.contracts.services.revisions import lock_contract, lock_open_contract, start_revision
 from fernpay.contracts.tasks import send_pending_invitations
 from fernpay.core.background import enqueue_on_commit
 from fernpay.core.dates import ONE_DAY, format_date
@@ -85,6 +85,22 @@ def create_contract(
     )
     contract.refresh_from_db()
     return contract
+
+
+@transaction.atomic
+def resend_invitation(*, contract: Contract, email: str) -> None:
+    """Invite the worker of an unlinked contract again, at the same or a corrected `email`."""
+    lock_contract(contract)
+    if contract.user_id:
+        raise DomainError("contract_linked", "This worker has already signed in.")
+    if contract.status == ContractStatus.TERMINATED and contract.signed_at is None:
+        raise DomainError("contract_closed", "This offer was withdrawn.")
+    contract.email = email.lower()
+    contract.is_invitation_pending = True
+    contract.save(update_fields=["email", "is_invitation_pending"])
+    start_revision(contract)
+    link_contracts(contracts=Contract.objects.filter(id=contract.id))
+    enqueue_on_commit(send_pending_invitations, IMMEDIATE_INVITATION_COUNT)
 
 
 @transaction.atomic
