@@ -3,6 +3,299 @@ info:
   title: Fernpay API
   version: 1.0.0
 paths:
+  /cards:
+    get:
+      operationId: listCards
+      tags:
+      - cards
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Card'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /cards/{card_id}/activate:
+    post:
+      operationId: activateCard
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A repeat with the same key and body returns the first response.
+        required: true
+      - in: header
+        name: X-Step-Up-Token
+        schema:
+          type: string
+        description: A token from POST /session/step-up.
+        required: true
+      - in: path
+        name: card_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cards
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CardActivationRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Card'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /cards/{card_id}/freeze:
+    post:
+      operationId: setCardFrozen
+      parameters:
+      - in: path
+        name: card_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cards
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CardFreezeRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Card'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /cards/{card_id}/limit:
+    post:
+      operationId: setCardLimit
+      parameters:
+      - in: path
+        name: card_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cards
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CardLimitRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Card'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /cards/{card_id}/pin:
+    post:
+      operationId: changeCardPin
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A repeat with the same key and body returns the first response.
+        required: true
+      - in: header
+        name: X-Step-Up-Token
+        schema:
+          type: string
+        description: A token from POST /session/step-up.
+        required: true
+      - in: path
+        name: card_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cards
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CardPinRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Card'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /cards/{card_id}/replace:
+    post:
+      operationId: replaceCard
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A repeat with the same key and body returns the first response.
+        required: true
+      - in: header
+        name: X-Step-Up-Token
+        schema:
+          type: string
+        description: A token from POST /session/step-up.
+        required: true
+      - in: path
+        name: card_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cards
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CardReplacementRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Card'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /cards/{card_id}/reveal:
+    post:
+      operationId: revealCard
+      parameters:
+      - in: header
+        name: X-Step-Up-Token
+        schema:
+          type: string
+        description: A token from POST /session/step-up.
+        required: true
+      - in: path
+        name: card_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cards
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CardDetails'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /cards/order:
+    post:
+      operationId: orderCard
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A repeat with the same key and body returns the first response.
+        required: true
+      - in: header
+        name: X-Step-Up-Token
+        schema:
+          type: string
+        description: A token from POST /session/step-up.
+        required: true
+      tags:
+      - cards
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CardOrderRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Card'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /countries:
     get:
       operationId: listCountries
@@ -302,6 +595,38 @@ paths:
                 $ref: '#/components/schemas/ErrorBody'
 components:
   schemas:
+    Address:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        line1:
+          type: string
+          maxLength: 120
+        line2:
+          type: string
+          default: ''
+          maxLength: 120
+        city:
+          type: string
+          maxLength: 80
+        region:
+          type: string
+          default: ''
+          maxLength: 80
+        postalCode:
+          type: string
+          default: ''
+          maxLength: 20
+        country:
+          type: string
+      required:
+      - city
+      - country
+      - line1
     AddressFieldFormat:
       type: object
       description: |-
@@ -320,6 +645,231 @@ components:
       - example
       - isRequired
       - label
+    AddressRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        line1:
+          type: string
+          minLength: 1
+          maxLength: 120
+        line2:
+          type: string
+          default: ''
+          maxLength: 120
+        city:
+          type: string
+          minLength: 1
+          maxLength: 80
+        region:
+          type: string
+          default: ''
+          maxLength: 80
+        postalCode:
+          type: string
+          default: ''
+          maxLength: 20
+        country:
+          type: string
+          minLength: 1
+      required:
+      - city
+      - country
+      - line1
+    Card:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - virtual
+          - physical
+          type: string
+          x-spec-enum-id: 056bec9739f730d3
+          readOnly: true
+        state:
+          enum:
+          - ordered
+          - shipped
+          - inactive
+          - active
+          - frozen
+          - cancelled
+          type: string
+          x-spec-enum-id: 946eed20f1fb1dae
+          readOnly: true
+        holderName:
+          type: string
+          readOnly: true
+        last4:
+          type: string
+          description: Empty until activation, for which the worker reads the digits
+            from the card.
+          readOnly: true
+        expiry:
+          type: string
+          readOnly: true
+        limitMonthlyCents:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+          readOnly: true
+          nullable: true
+        spentThisMonthCents:
+          type: integer
+          readOnly: true
+        limitResetsOn:
+          type: string
+          format: date
+          readOnly: true
+        isPinBlocked:
+          type: boolean
+          readOnly: true
+        deliveryAddress:
+          allOf:
+          - $ref: '#/components/schemas/Address'
+          readOnly: true
+          nullable: true
+        trackingNumber:
+          type: string
+          readOnly: true
+          maxLength: 100
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        shippedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        deliveredAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - createdAt
+      - deliveredAt
+      - deliveryAddress
+      - expiry
+      - holderName
+      - id
+      - isPinBlocked
+      - kind
+      - last4
+      - limitMonthlyCents
+      - limitResetsOn
+      - shippedAt
+      - spentThisMonthCents
+      - state
+      - trackingNumber
+    CardActivationRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        pin:
+          type: string
+          minLength: 1
+        last4:
+          type: string
+          minLength: 1
+      required:
+      - last4
+      - pin
+    CardDetails:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        number:
+          type: string
+        expiry:
+          type: string
+        securityCode:
+          type: string
+      required:
+      - expiry
+      - number
+      - securityCode
+    CardFreezeRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        frozen:
+          type: boolean
+          default: true
+    CardLimitRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        limitMonthlyCents:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+          nullable: true
+      required:
+      - limitMonthlyCents
+    CardOrderRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        address:
+          $ref: '#/components/schemas/AddressRequest'
+      required:
+      - address
+    CardPinRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        pin:
+          type: string
+          minLength: 1
+      required:
+      - pin
+    CardReplacementRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        address:
+          $ref: '#/components/schemas/AddressRequest'
     Country:
       type: object
       description: |-

@@ -1,0 +1,1 @@
+"""The endpoints that an issuing bank calls. docs/card-network.md describes them."""
