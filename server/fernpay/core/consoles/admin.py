@@ -4,14 +4,17 @@ from typing import Any, cast
 from uuid import UUID
 
 from django.contrib import messages
+from django.contrib.admin import ShowFacets
 from django.db.models import Model
 from django.http import Http404, HttpRequest, HttpResponse
 from django.shortcuts import redirect
 from django.template.response import TemplateResponse
 from django.urls import reverse
+from django.utils.text import capfirst
 from unfold.admin import ModelAdmin
 
 from fernpay.core.consoles.forms import ActionForm
+from fernpay.core.consoles.sections import Link, Section
 from fernpay.core.errors import DomainError
 from fernpay.core.idempotency import run_once
 
@@ -28,8 +31,40 @@ class ActionResult:
 class ServiceAdmin(ModelAdmin):
     """Read-only list and detail pages. Each write is an action that calls a service."""
 
+    list_title = ""
+    list_description = ""
+    empty_title = "Nothing here yet"
+    empty_text = ""
+
+    change_form_template = "core/consoles/detail.html"
+    change_list_template = "core/consoles/list.html"
+    empty_value_display = "—"
     list_per_page = 50
+    show_facets = ShowFacets.NEVER
     show_full_result_count = False
+
+    def get_sections(self, request: HttpRequest, instance: Any, /) -> list[Section]:
+        """Return the content of the detail page. Without sections it shows `fields`."""
+        return []
+
+    def get_list_sections(self, request: HttpRequest) -> list[Section]:
+        """Return what the list page shows above its table."""
+        return []
+
+    def changelist_view(self, request: HttpRequest, extra_context: Any = None) -> Any:
+        context = {"title": self.get_list_link().label, "sections": self.get_list_sections(request)}
+        return super().changelist_view(request, context | (extra_context or {}))
+
+    def render_change_form(
+        self, request: HttpRequest, context: dict[str, Any], *args: Any, **kwargs: Any
+    ) -> Any:
+        context.update(
+            title=str(context["original"]),
+            subtitle=None,
+            parent_link=self.get_list_link(),
+            sections=self.get_sections(request, context["original"]),
+        )
+        return super().render_change_form(request, context, *args, **kwargs)
 
     def has_module_permission(self, request: HttpRequest) -> bool:
         return bool(self.admin_site.has_permission(request))
@@ -46,11 +81,19 @@ class ServiceAdmin(ModelAdmin):
     def has_delete_permission(self, request: HttpRequest, obj: Any = None) -> bool:
         return False
 
+    def get_object(self, request: HttpRequest, object_id: str, from_field: Any = None) -> Any:
+        # Django's own views would redirect to the index for a missing row.
+        return self.get_object_or_404(request, object_id)
+
     def get_object_or_404(self, request: HttpRequest, object_id: str) -> Any:
-        instance = self.get_object(request, object_id)
+        instance = super().get_object(request, object_id)
         if instance is None:
             raise Http404
         return instance
+
+    def get_list_link(self) -> Link:
+        title = self.list_title or str(capfirst(self.opts.verbose_name_plural))
+        return Link(title, self.get_page_url("changelist"))
 
     def get_page_url(self, view_name: str, *args: Any) -> str:
         """Return the URL of one of this model's pages, such as "changelist" or "change"."""
@@ -61,7 +104,11 @@ class ServiceAdmin(ModelAdmin):
         self, request: HttpRequest, template_name: str, context: dict[str, Any]
     ) -> TemplateResponse:
         request.current_app = self.admin_site.name
-        site_context = {**self.admin_site.each_context(request), "opts": self.opts}
+        site_context = {
+            **self.admin_site.each_context(request),
+            "opts": self.opts,
+            "parent_link": self.get_list_link(),
+        }
         return TemplateResponse(request, template_name, {**site_context, **context})
 
     def run_action(
@@ -75,6 +122,7 @@ class ServiceAdmin(ModelAdmin):
         initial: dict[str, Any] | None = None,
         description: str = "",
         summary: Sequence[tuple[str, object]] = (),
+        sections: Sequence[Section] = (),
         is_destructive: bool = False,
         template_name: str = "core/consoles/action.html",
         extra_context: dict[str, Any] | None = None,
@@ -93,13 +141,19 @@ class ServiceAdmin(ModelAdmin):
             "title": title,
             "description": description,
             "summary": summary,
+            "sections": sections,
             "form": form,
             "submit_label": submit_label,
             "is_destructive": is_destructive,
-            "cancel_url": self.get_page_url("changelist"),
+            "cancel_url": self._get_cancel_url(request),
             **(extra_context or {}),
         }
         return self.render_page(request, template_name, context)
+
+    def _get_cancel_url(self, request: HttpRequest) -> str:
+        if request.resolver_match and "object_id" in request.resolver_match.kwargs:
+            return self.get_page_url("change", request.resolver_match.kwargs["object_id"])
+        return self.get_page_url("changelist")
 
     def _submit_once(
         self,

@@ -12,7 +12,6 @@ STYLED_WIDGETS: dict[type[forms.Widget], type[forms.Widget]] = {
     forms.TextInput: widgets.UnfoldAdminTextInputWidget,
     forms.EmailInput: widgets.UnfoldAdminEmailInputWidget,
     forms.NumberInput: widgets.UnfoldAdminDecimalFieldWidget,
-    forms.Textarea: widgets.UnfoldAdminTextareaWidget,
     forms.CheckboxInput: widgets.UnfoldBooleanWidget,
     forms.ClearableFileInput: widgets.UnfoldAdminFileFieldWidget,
 }
@@ -20,6 +19,8 @@ STYLED_WIDGETS: dict[type[forms.Widget], type[forms.Widget]] = {
 
 class StyledForm(forms.Form):
     """A form whose default widgets are replaced with those of django-unfold."""
+
+    half_width_fields: list[str] = []
 
     def __init__(self, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)
@@ -65,5 +66,7 @@ def style_widget(widget: forms.Widget) -> Any:
     if type(widget) is forms.DateInput:
         attributes = {**widget.attrs, "type": "date", "class": " ".join(widgets.INPUT_CLASSES)}
         return forms.DateInput(attributes, format="%Y-%m-%d")
+    if type(widget) is forms.Textarea:
+        return widgets.UnfoldAdminTextareaWidget({**widget.attrs, "rows": 3})
     styled_class = STYLED_WIDGETS.get(type(widget))
     return styled_class(attrs=widget.attrs) if styled_class else widget
