@@ -340,6 +340,158 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /destinations:
+    get:
+      operationId: listDestinations
+      tags:
+      - withdrawals
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Destination'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createDestination
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A repeat with the same key and body returns the first response.
+        required: true
+      - in: header
+        name: X-Step-Up-Token
+        schema:
+          type: string
+        description: A token from POST /session/step-up.
+        required: true
+      tags:
+      - withdrawals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewDestinationRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Destination'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /destinations/{destination_id}:
+    get:
+      operationId: getDestination
+      parameters:
+      - in: header
+        name: X-Step-Up-Token
+        schema:
+          type: string
+        description: A token from POST /session/step-up.
+        required: true
+      - in: path
+        name: destination_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - withdrawals
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnmaskedDestination'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateDestination
+      parameters:
+      - in: header
+        name: X-Step-Up-Token
+        schema:
+          type: string
+        description: A token from POST /session/step-up.
+        required: true
+      - in: path
+        name: destination_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - withdrawals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedDestinationChangeRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Destination'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteDestination
+      parameters:
+      - in: path
+        name: destination_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - withdrawals
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /fx:
     get:
       operationId: getFxRates
@@ -417,6 +569,63 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /payout-methods:
+    get:
+      operationId: getPayoutMethods
+      tags:
+      - withdrawals
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayoutTerms'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /quote:
+    get:
+      operationId: getQuote
+      parameters:
+      - in: query
+        name: amountCents
+        schema:
+          type: integer
+        required: true
+      - in: query
+        name: currency
+        schema:
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: destinationId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - withdrawals
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Quote'
           description: ''
         default:
           description: The request was refused or failed.
@@ -586,6 +795,45 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/TransactionDetail'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /withdrawals:
+    post:
+      operationId: createWithdrawal
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A repeat with the same key and body returns the first response.
+        required: true
+      - in: header
+        name: X-Step-Up-Token
+        schema:
+          type: string
+        description: A token from POST /session/step-up.
+        required: true
+      tags:
+      - withdrawals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewWithdrawalRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Withdrawal'
           description: ''
         default:
           description: The request was refused or failed.
@@ -898,6 +1146,36 @@ components:
       - name
       - postalCode
       - region
+    CryptoNetwork:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        code:
+          enum:
+          - ethereum
+          - tron
+          - solana
+          - avalanche
+          - polygon
+          - arbitrum
+          - optimism
+          - base
+          type: string
+          x-spec-enum-id: 5347591053c2ccd6
+        name:
+          type: string
+        currencies:
+          type: array
+          items:
+            type: string
+      required:
+      - code
+      - currencies
+      - name
     Currency:
       type: object
       description: |-
@@ -919,6 +1197,114 @@ components:
       - digits
       - isStablecoin
       - name
+    Destination:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          enum:
+          - bank
+          - wise
+          - paypal
+          - payoneer
+          - crypto
+          type: string
+          x-spec-enum-id: fb30feadba4f0151
+          readOnly: true
+        label:
+          type: string
+          readOnly: true
+          maxLength: 60
+        currency:
+          type: string
+          readOnly: true
+          maxLength: 4
+        summary:
+          type: string
+          readOnly: true
+        verified:
+          type: boolean
+          readOnly: true
+          description: The details are valid and no payout to them has been refused.
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - currency
+      - id
+      - label
+      - summary
+      - type
+      - verified
+    DestinationDetails:
+      type: object
+      description: |-
+        The fields by type.
+
+        bank: holderName, holderAddress, and iban or accountNumber with bankCode. wise: holderName and
+        email. paypal and payoneer: email. crypto: network and address.
+      properties:
+        holderName:
+          type: string
+          maxLength: 140
+        holderAddress:
+          $ref: '#/components/schemas/Address'
+        iban:
+          type: string
+          maxLength: 80
+        accountNumber:
+          type: string
+          maxLength: 80
+        bankCode:
+          type: string
+          maxLength: 40
+        email:
+          type: string
+          maxLength: 127
+        network:
+          type: string
+          maxLength: 40
+        address:
+          type: string
+          maxLength: 120
+    DestinationDetailsRequest:
+      type: object
+      description: |-
+        The fields by type.
+
+        bank: holderName, holderAddress, and iban or accountNumber with bankCode. wise: holderName and
+        email. paypal and payoneer: email. crypto: network and address.
+      properties:
+        holderName:
+          type: string
+          maxLength: 140
+        holderAddress:
+          $ref: '#/components/schemas/AddressRequest'
+        iban:
+          type: string
+          maxLength: 80
+        accountNumber:
+          type: string
+          maxLength: 80
+        bankCode:
+          type: string
+          maxLength: 40
+        email:
+          type: string
+          maxLength: 127
+        network:
+          type: string
+          maxLength: 40
+        address:
+          type: string
+          maxLength: 120
     ErrorBody:
       type: object
       description: |-
@@ -992,6 +1378,35 @@ components:
       - transactions
       - unsignedContracts
       - wallet
+    NewDestinationRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        type:
+          enum:
+          - bank
+          - wise
+          - paypal
+          - payoneer
+          - crypto
+          type: string
+          x-spec-enum-id: fb30feadba4f0151
+        label:
+          type: string
+          maxLength: 60
+        currency:
+          type: string
+          minLength: 1
+        details:
+          $ref: '#/components/schemas/DestinationDetailsRequest'
+      required:
+      - currency
+      - details
+      - type
     NewSession:
       type: object
       description: |-
@@ -1014,6 +1429,20 @@ components:
       - deviceSecret
       - sessionToken
       - user
+    NewWithdrawalRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        quoteToken:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - quoteToken
     PaginatedTransactionList:
       type: object
       required:
@@ -1027,6 +1456,28 @@ components:
         next:
           type: string
           nullable: true
+    PatchedDestinationChangeRequest:
+      type: object
+      description: Each field is optional. `details` replaces all of the previous
+        details.
+      properties:
+        type:
+          enum:
+          - bank
+          - wise
+          - paypal
+          - payoneer
+          - crypto
+          type: string
+          x-spec-enum-id: fb30feadba4f0151
+        label:
+          type: string
+          maxLength: 60
+        currency:
+          type: string
+          minLength: 1
+        details:
+          $ref: '#/components/schemas/DestinationDetailsRequest'
     PatchedProfileRequest:
       type: object
       description: |-
@@ -1052,6 +1503,125 @@ components:
           - dark
           type: string
           x-spec-enum-id: 37a5dcfe86772478
+    PayoutMethod:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        type:
+          enum:
+          - bank
+          - wise
+          - paypal
+          - payoneer
+          - crypto
+          type: string
+          x-spec-enum-id: fb30feadba4f0151
+          readOnly: true
+        fixedFeeCents:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        feeBasisPoints:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+          description: Hundredths of a percent of the source amount.
+        businessDays:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+        expectedOn:
+          type: string
+          format: date
+          readOnly: true
+        currencies:
+          type: array
+          items:
+            type: string
+            maxLength: 4
+          readOnly: true
+        networks:
+          type: array
+          items:
+            $ref: '#/components/schemas/CryptoNetwork'
+          readOnly: true
+      required:
+      - businessDays
+      - currencies
+      - expectedOn
+      - feeBasisPoints
+      - fixedFeeCents
+      - networks
+      - type
+    PayoutTerms:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        minimumCents:
+          type: integer
+        methods:
+          type: array
+          items:
+            $ref: '#/components/schemas/PayoutMethod'
+      required:
+      - methods
+      - minimumCents
+    Quote:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        quoteToken:
+          type: string
+          nullable: true
+          readOnly: true
+        destinationId:
+          type: string
+          format: uuid
+          nullable: true
+        sourceCents:
+          type: integer
+        feeCents:
+          type: integer
+        rate:
+          type: string
+          format: decimal
+          description: Units of the target currency per US dollar.
+        targetCurrency:
+          type: string
+        targetAmount:
+          type: string
+        expectedOn:
+          type: string
+          format: date
+        quoteExpiresAt:
+          type: string
+          format: date-time
+        expiresInSeconds:
+          type: integer
+          readOnly: true
+      required:
+      - destinationId
+      - expectedOn
+      - expiresInSeconds
+      - feeCents
+      - quoteExpiresAt
+      - quoteToken
+      - rate
+      - sourceCents
+      - targetAmount
+      - targetCurrency
     Session:
       type: object
       description: |-
@@ -1323,6 +1893,57 @@ components:
       - statusText
       - timeline
       - type
+    UnmaskedDestination:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          enum:
+          - bank
+          - wise
+          - paypal
+          - payoneer
+          - crypto
+          type: string
+          x-spec-enum-id: fb30feadba4f0151
+          readOnly: true
+        label:
+          type: string
+          readOnly: true
+          maxLength: 60
+        currency:
+          type: string
+          readOnly: true
+          maxLength: 4
+        summary:
+          type: string
+          readOnly: true
+        verified:
+          type: boolean
+          readOnly: true
+          description: The details are valid and no payout to them has been refused.
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        details:
+          allOf:
+          - $ref: '#/components/schemas/DestinationDetails'
+          readOnly: true
+      required:
+      - createdAt
+      - currency
+      - details
+      - id
+      - label
+      - summary
+      - type
+      - verified
     UnsignedContract:
       type: object
       description: Renders a model. Its fields are read-only, so the schema marks
@@ -1445,6 +2066,120 @@ components:
       - id
       - pendingCents
       - updatedAt
+    Withdrawal:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        transactionId:
+          type: string
+          format: uuid
+          readOnly: true
+        reference:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - pending
+          - processing
+          - completed
+          - failed
+          - reversed
+          type: string
+          x-spec-enum-id: 79992b2df2999e63
+          readOnly: true
+        destinationId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        destinationType:
+          enum:
+          - bank
+          - wise
+          - paypal
+          - payoneer
+          - crypto
+          type: string
+          x-spec-enum-id: fb30feadba4f0151
+          readOnly: true
+        destinationSummary:
+          type: string
+          readOnly: true
+        sourceCents:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: -9223372036854775808
+          format: int64
+          readOnly: true
+        feeCents:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: -9223372036854775808
+          format: int64
+          readOnly: true
+        rate:
+          type: string
+          format: decimal
+          readOnly: true
+          description: Units of the target currency per US dollar.
+        targetCurrency:
+          type: string
+          readOnly: true
+          maxLength: 4
+        targetAmount:
+          type: string
+          readOnly: true
+        quoteExpiresAt:
+          type: string
+          format: date-time
+          readOnly: true
+        expectedOn:
+          type: string
+          format: date
+          readOnly: true
+        isOverdue:
+          type: boolean
+          readOnly: true
+        payoutReference:
+          type: string
+          readOnly: true
+          description: The payout service's reference or transaction hash.
+          maxLength: 200
+        returnedCents:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: -9223372036854775808
+          format: int64
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - destinationId
+      - destinationSummary
+      - destinationType
+      - expectedOn
+      - feeCents
+      - id
+      - isOverdue
+      - payoutReference
+      - quoteExpiresAt
+      - rate
+      - reference
+      - returnedCents
+      - sourceCents
+      - status
+      - targetAmount
+      - targetCurrency
+      - transactionId
   securitySchemes:
     sessionToken:
       type: http

@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from fernpay.withdrawals import views
+
+urlpatterns = [
+    path("destinations", views.DestinationListView.as_view()),
+    path("destinations/<uuid:destination_id>", views.DestinationDetailView.as_view()),
+    path("payout-methods", views.PayoutMethodsView.as_view()),
+    path("quote", views.QuoteView.as_view()),
+    path("withdrawals", views.WithdrawalListView.as_view()),
+]
