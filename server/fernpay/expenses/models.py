@@ -1,9 +1,11 @@
+from decimal import Decimal
+
 from django.db import models
 from django.db.models import Q
 
 from fernpay.contracts.models import Contract
 from fernpay.core.models import BaseModel
-from fernpay.core.money import format_money
+from fernpay.core.money import convert_to_usd_cents, format_money
 from fernpay.users.models import StaffUser
 
 
@@ -39,7 +41,7 @@ class Expense(BaseModel):
     usd_cents = models.BigIntegerField(null=True, help_text="Empty until there is a rate.")
     category = models.CharField(choices=ExpenseCategory)
     note = models.CharField(max_length=1000, blank=True)
-    receipt = models.FileField(blank=True)
+    receipt = models.FileField(blank=True, db_index=True)
     ocr_confidence = models.FloatField(null=True)
     submitted_at = models.DateTimeField(help_text="Time of the latest submission.")
     reviewer = models.ForeignKey(StaffUser, null=True, on_delete=models.PROTECT, related_name="+")
@@ -64,3 +66,12 @@ class Expense(BaseModel):
 
     def __str__(self) -> str:
         return f"{self.merchant}, {format_money(self.amount_minor, self.currency)}"
+
+    def set_rate(self, rate: Decimal | None) -> None:
+        """Set `rate` and the `usd_cents` that follows from it, without saving."""
+        self.rate = rate
+        self.usd_cents = (
+            convert_to_usd_cents(self.amount_minor, currency=self.currency, rate=rate)
+            if rate
+            else None
+        )

@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from fernpay.expenses import views
+
+urlpatterns = [
+    path("expenses", views.ExpenseListView.as_view()),
+    path("expenses/overview", views.ExpenseOverviewView.as_view()),
+    path("expenses/<uuid:expense_id>", views.ExpenseDetailView.as_view()),
+    path("expenses/<uuid:expense_id>/submit", views.ExpenseSubmitView.as_view()),
+    path("expenses/<uuid:expense_id>/receipt", views.ExpenseReceiptView.as_view()),
+]

@@ -2,6 +2,7 @@ from django.contrib.postgres.constraints import ExclusionConstraint
 from django.contrib.postgres.fields import DateRangeField, RangeBoundary, RangeOperators
 from django.db import models
 from django.db.models import F, Func, Q
+from django.utils import timezone
 
 from fernpay.contracts.models import Contract
 from fernpay.core.dates import format_date
@@ -38,6 +39,7 @@ class TimeOffRequest(BaseModel):
     half_day = models.BooleanField(default=False)
     days = models.DecimalField(max_digits=4, decimal_places=1, help_text="Working days.")
     note = models.CharField(max_length=1000, blank=True)
+    submitted_at = models.DateTimeField(default=timezone.now, help_text="Time of the latest edit.")
     reviewer = models.ForeignKey(StaffUser, null=True, on_delete=models.PROTECT, related_name="+")
     reviewer_note = models.CharField(max_length=1000, blank=True)
     reviewed_at = models.DateTimeField(
@@ -89,19 +91,28 @@ class TimeOffRequest(BaseModel):
 
 
 class LeaveEntitlement(BaseModel):
-    """Replaces the contract's `annual_leave_days` for one calendar year."""
+    """Overrides the contract's `annual_leave_days`. The newest row that covers a year applies."""
 
     contract = models.ForeignKey(
         Contract, on_delete=models.PROTECT, related_name="leave_entitlements"
     )
     year = models.PositiveSmallIntegerField()
+    covers_later_years = models.BooleanField()
     days = models.DecimalField(max_digits=4, decimal_places=1)
 
     class Meta:
+        ordering = ["-created_at"]
         constraints = [
-            models.UniqueConstraint(fields=["contract", "year"], name="leave_entitlement_unique"),
             models.CheckConstraint(condition=Q(days__gte=0), name="leave_entitlement_not_negative"),
         ]
 
     def __str__(self) -> str:
         return f"Annual leave in {self.year}"
+
+
+class LeaveContract(Contract):
+    """Lets the console register a second page for contracts, which lists their leave balances."""
+
+    class Meta:
+        proxy = True
+        verbose_name = "leave balance"

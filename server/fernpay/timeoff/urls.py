@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from fernpay.timeoff.views import LeaveBalanceListView, TimeOffDetailView, TimeOffListView
+
+urlpatterns = [
+    path("timeoff", TimeOffListView.as_view()),
+    path("timeoff/balances", LeaveBalanceListView.as_view()),
+    path("timeoff/<uuid:time_off_id>", TimeOffDetailView.as_view()),
+]

@@ -70,7 +70,7 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("note", models.CharField(blank=True, max_length=1000)),
-                ("receipt", models.FileField(blank=True, upload_to="")),
+                ("receipt", models.FileField(blank=True, db_index=True, upload_to="")),
                 ("ocr_confidence", models.FloatField(null=True)),
                 ("submitted_at", models.DateTimeField(help_text="Time of the latest submission.")),
                 ("reviewer_note", models.CharField(blank=True, max_length=1000)),

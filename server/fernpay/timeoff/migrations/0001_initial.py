@@ -20,6 +20,17 @@ class Migration(migrations.Migration):
     operations = [
         BtreeGistExtension(),
         migrations.CreateModel(
+            name="LeaveContract",
+            fields=[],
+            options={
+                "verbose_name": "leave balance",
+                "proxy": True,
+                "indexes": [],
+                "constraints": [],
+            },
+            bases=("contracts.contract",),
+        ),
+        migrations.CreateModel(
             name="LeaveEntitlement",
             fields=[
                 (
@@ -33,6 +44,7 @@ class Migration(migrations.Migration):
                     models.DateTimeField(default=django.utils.timezone.now, editable=False),
                 ),
                 ("year", models.PositiveSmallIntegerField()),
+                ("covers_later_years", models.BooleanField()),
                 ("days", models.DecimalField(decimal_places=1, max_digits=4)),
                 (
                     "contract",
@@ -44,13 +56,11 @@ class Migration(migrations.Migration):
                 ),
             ],
             options={
+                "ordering": ["-created_at"],
                 "constraints": [
-                    models.UniqueConstraint(
-                        fields=("contract", "year"), name="leave_entitlement_unique"
-                    ),
                     models.CheckConstraint(
                         condition=models.Q(("days__gte", 0)), name="leave_entitlement_not_negative"
-                    ),
+                    )
                 ],
             },
         ),
@@ -97,6 +107,12 @@ class Migration(migrations.Migration):
                     models.DecimalField(decimal_places=1, help_text="Working days.", max_digits=4),
                 ),
                 ("note", models.CharField(blank=True, max_length=1000)),
+                (
+                    "submitted_at",
+                    models.DateTimeField(
+                        default=django.utils.timezone.now, help_text="Time of the latest edit."
+                    ),
+                ),
                 ("reviewer_note", models.CharField(blank=True, max_length=1000)),
                 (
                     "reviewed_at",
