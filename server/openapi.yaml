@@ -492,6 +492,256 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /expenses:
+    get:
+      operationId: listExpenses
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 1cf1b327299e246b
+          enum:
+          - approved
+          - draft
+          - reimbursed
+          - rejected
+          - submitted
+      tags:
+      - expenses
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedExpenseList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createExpense
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A repeat with the same key and body returns the first response.
+        required: true
+      tags:
+      - expenses
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/NewExpenseRequest'
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewExpenseRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /expenses/{expense_id}:
+    get:
+      operationId: getExpense
+      parameters:
+      - in: path
+        name: expense_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expenses
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateExpense
+      parameters:
+      - in: path
+        name: expense_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expenses
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PatchedExpenseChangesRequest'
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedExpenseChangesRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteExpense
+      parameters:
+      - in: path
+        name: expense_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expenses
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /expenses/{expense_id}/receipt:
+    get:
+      operationId: getExpenseReceipt
+      parameters:
+      - in: path
+        name: expense_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expenses
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /expenses/{expense_id}/submit:
+    post:
+      operationId: resubmitExpense
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A repeat with the same key and body returns the first response.
+        required: true
+      - in: path
+        name: expense_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expenses
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ExpenseChangesRequest'
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExpenseChangesRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /expenses/overview:
+    get:
+      operationId: getExpenseOverview
+      tags:
+      - expenses
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExpenseOverview'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /fx:
     get:
       operationId: getFxRates
@@ -713,6 +963,172 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/StepUp'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /timeoff:
+    get:
+      operationId: listTimeOff
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - timeoff
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTimeOffList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: requestTimeOff
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A repeat with the same key and body returns the first response.
+        required: true
+      tags:
+      - timeoff
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewTimeOffRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeOff'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /timeoff/{time_off_id}:
+    get:
+      operationId: getTimeOff
+      parameters:
+      - in: path
+        name: time_off_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - timeoff
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeOff'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateTimeOff
+      parameters:
+      - in: path
+        name: time_off_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - timeoff
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTimeOffChangesRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeOff'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: cancelTimeOff
+      description: Cancel a pending request. It stays in the list.
+      parameters:
+      - in: path
+        name: time_off_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - timeoff
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeOff'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /timeoff/balances:
+    get:
+      operationId: listLeaveBalances
+      tags:
+      - timeoff
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/LeaveBalance'
           description: ''
         default:
           description: The request was refused or failed.
@@ -1327,6 +1743,201 @@ components:
       - code
       - fieldErrors
       - reason
+    Expense:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        contractId:
+          type: string
+          format: uuid
+          readOnly: true
+        employerName:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - draft
+          - submitted
+          - approved
+          - rejected
+          - reimbursed
+          type: string
+          x-spec-enum-id: 1cf1b327299e246b
+          readOnly: true
+        merchant:
+          type: string
+          readOnly: true
+          maxLength: 200
+        date:
+          type: string
+          format: date
+          readOnly: true
+        amount:
+          type: string
+          readOnly: true
+        currency:
+          type: string
+          readOnly: true
+          maxLength: 3
+        rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,10})?$
+          readOnly: true
+          nullable: true
+        usdCents:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: -9223372036854775808
+          format: int64
+          readOnly: true
+          nullable: true
+          description: Empty until there is a rate.
+        category:
+          enum:
+          - travel
+          - meals
+          - equipment
+          - software
+          - other
+          type: string
+          x-spec-enum-id: 62db21d0a6e98ab8
+          readOnly: true
+        note:
+          type: string
+          readOnly: true
+          maxLength: 1000
+        receiptUri:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Path of the receipt image.
+        ocrConfidence:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        isDuplicate:
+          type: boolean
+          readOnly: true
+          description: An earlier expense has the same date, amount and currency.
+        reviewerNote:
+          type: string
+          readOnly: true
+          maxLength: 1000
+        submittedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          description: Time of the latest submission.
+        reviewedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        expectedPayDate:
+          type: string
+          format: date
+          nullable: true
+          readOnly: true
+        reimbursedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - amount
+      - category
+      - contractId
+      - currency
+      - date
+      - employerName
+      - expectedPayDate
+      - id
+      - isDuplicate
+      - merchant
+      - note
+      - ocrConfidence
+      - rate
+      - receiptUri
+      - reimbursedAt
+      - reviewedAt
+      - reviewerNote
+      - status
+      - submittedAt
+      - usdCents
+    ExpenseChangesRequest:
+      type: object
+      description: An omitted field keeps its value.
+      properties:
+        merchant:
+          type: string
+          minLength: 1
+          maxLength: 200
+        date:
+          type: string
+          format: date
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,15}(?:\.\d{0,4})?$
+        currency:
+          type: string
+          minLength: 1
+        category:
+          enum:
+          - travel
+          - meals
+          - equipment
+          - software
+          - other
+          type: string
+          x-spec-enum-id: 62db21d0a6e98ab8
+        note:
+          type: string
+          maxLength: 1000
+        receipt:
+          type: string
+          format: binary
+        ocrConfidence:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+          nullable: true
+        removeReceipt:
+          type: boolean
+    ExpenseOverview:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        submittedCents:
+          type: integer
+        approvedCents:
+          type: integer
+        expectedPayDate:
+          type: string
+          format: date
+          nullable: true
+          description: Set if all approved expenses have the same payday.
+        unreimbursed:
+          type: array
+          items:
+            $ref: '#/components/schemas/Expense'
+      required:
+      - approvedCents
+      - expectedPayDate
+      - submittedCents
+      - unreimbursed
     FxRates:
       type: object
       description: |-
@@ -1378,6 +1989,46 @@ components:
       - transactions
       - unsignedContracts
       - wallet
+    LeaveBalance:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        contractId:
+          type: string
+          format: uuid
+        year:
+          type: integer
+        leaveType:
+          enum:
+          - annual
+          - sick
+          - unpaid
+          - other
+          type: string
+          x-spec-enum-id: e28fc9c8cbaf2654
+        entitledDays:
+          type: number
+          format: double
+          nullable: true
+          description: Null if there is no cap.
+        usedDays:
+          type: number
+          format: double
+          description: Approved and pending days.
+        pendingDays:
+          type: number
+          format: double
+      required:
+      - contractId
+      - entitledDays
+      - leaveType
+      - pendingDays
+      - usedDays
+      - year
     NewDestinationRequest:
       type: object
       description: |-
@@ -1407,6 +2058,58 @@ components:
       - currency
       - details
       - type
+    NewExpenseRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        merchant:
+          type: string
+          minLength: 1
+          maxLength: 200
+        date:
+          type: string
+          format: date
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,15}(?:\.\d{0,4})?$
+        currency:
+          type: string
+          minLength: 1
+        category:
+          enum:
+          - travel
+          - meals
+          - equipment
+          - software
+          - other
+          type: string
+          x-spec-enum-id: 62db21d0a6e98ab8
+        note:
+          type: string
+          maxLength: 1000
+        receipt:
+          type: string
+          format: binary
+        ocrConfidence:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+          nullable: true
+        contractId:
+          type: string
+          format: uuid
+      required:
+      - amount
+      - category
+      - currency
+      - date
+      - merchant
     NewSession:
       type: object
       description: |-
@@ -1429,6 +2132,37 @@ components:
       - deviceSecret
       - sessionToken
       - user
+    NewTimeOffRequest:
+      type: object
+      description: '`contractId` may be omitted by a worker who has only ever signed
+        one contract.'
+      properties:
+        leaveType:
+          enum:
+          - annual
+          - sick
+          - unpaid
+          - other
+          type: string
+          x-spec-enum-id: e28fc9c8cbaf2654
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        halfDay:
+          type: boolean
+        note:
+          type: string
+          maxLength: 1000
+        contractId:
+          type: string
+          format: uuid
+      required:
+      - endDate
+      - leaveType
+      - startDate
     NewWithdrawalRequest:
       type: object
       description: |-
@@ -1443,6 +2177,32 @@ components:
           maxLength: 1000
       required:
       - quoteToken
+    PaginatedExpenseList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Expense'
+        next:
+          type: string
+          nullable: true
+    PaginatedTimeOffList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeOff'
+        next:
+          type: string
+          nullable: true
     PaginatedTransactionList:
       type: object
       required:
@@ -1478,6 +2238,47 @@ components:
           minLength: 1
         details:
           $ref: '#/components/schemas/DestinationDetailsRequest'
+    PatchedExpenseChangesRequest:
+      type: object
+      description: An omitted field keeps its value.
+      properties:
+        merchant:
+          type: string
+          minLength: 1
+          maxLength: 200
+        date:
+          type: string
+          format: date
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,15}(?:\.\d{0,4})?$
+        currency:
+          type: string
+          minLength: 1
+        category:
+          enum:
+          - travel
+          - meals
+          - equipment
+          - software
+          - other
+          type: string
+          x-spec-enum-id: 62db21d0a6e98ab8
+        note:
+          type: string
+          maxLength: 1000
+        receipt:
+          type: string
+          format: binary
+        ocrConfidence:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+          nullable: true
+        removeReceipt:
+          type: boolean
     PatchedProfileRequest:
       type: object
       description: |-
@@ -1503,6 +2304,29 @@ components:
           - dark
           type: string
           x-spec-enum-id: 37a5dcfe86772478
+    PatchedTimeOffChangesRequest:
+      type: object
+      description: An omitted field keeps its value.
+      properties:
+        leaveType:
+          enum:
+          - annual
+          - sick
+          - unpaid
+          - other
+          type: string
+          x-spec-enum-id: e28fc9c8cbaf2654
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        halfDay:
+          type: boolean
+        note:
+          type: string
+          maxLength: 1000
     PayoutMethod:
       type: object
       description: Renders a model. Its fields are read-only, so the schema marks
@@ -1692,6 +2516,89 @@ components:
           maxLength: 100
       required:
       - deviceSecret
+    TimeOff:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        contractId:
+          type: string
+          format: uuid
+          readOnly: true
+        employerName:
+          type: string
+          readOnly: true
+        leaveType:
+          enum:
+          - annual
+          - sick
+          - unpaid
+          - other
+          type: string
+          x-spec-enum-id: e28fc9c8cbaf2654
+          readOnly: true
+        status:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - cancelled
+          type: string
+          x-spec-enum-id: b391b6736d09c105
+          readOnly: true
+        startDate:
+          type: string
+          format: date
+          readOnly: true
+        endDate:
+          type: string
+          format: date
+          readOnly: true
+        halfDay:
+          type: boolean
+          readOnly: true
+        days:
+          type: number
+          format: double
+          readOnly: true
+          description: Working days, a multiple of 0.5.
+        note:
+          type: string
+          readOnly: true
+          maxLength: 1000
+        reviewerNote:
+          type: string
+          readOnly: true
+          maxLength: 1000
+        submittedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          description: Time of the latest edit.
+        reviewedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          description: A cancelled request has it only if an admin revoked it.
+      required:
+      - contractId
+      - days
+      - employerName
+      - endDate
+      - halfDay
+      - id
+      - leaveType
+      - note
+      - reviewedAt
+      - reviewerNote
+      - startDate
+      - status
+      - submittedAt
     TimelineStep:
       type: object
       description: |-

@@ -7,6 +7,7 @@ from django.utils import timezone
 from fernpay.contracts.models import Contract
 from fernpay.core.dates import format_date
 from fernpay.core.models import BaseModel
+from fernpay.timeoff.day_counts import format_days
 from fernpay.users.models import StaffUser
 
 
@@ -107,7 +108,8 @@ class LeaveEntitlement(BaseModel):
         ]
 
     def __str__(self) -> str:
-        return f"Annual leave in {self.year}"
+        period = "a year from" if self.covers_later_years else "in"
+        return f"{format_days(self.days)} {period} {self.year}"
 
 
 class LeaveContract(Contract):

@@ -17,14 +17,14 @@ JPEG_QUALITY = 85
 
 
 @contextmanager
-def store_receipt(upload: UploadedFile | None) -> Iterator[str | None]:
+def store_receipt(upload: UploadedFile | None) -> Iterator[str]:
     """Store `upload` as an upright JPEG without metadata and yield its storage name.
 
     Enter it before the database transaction opens. On exit the file is deleted unless an expense
     refers to it, so a refused or replayed request leaves no file.
     """
     if upload is None:
-        yield None
+        yield ""
         return
     jpeg = io.BytesIO()
     image = load_image(upload, max_side=MAX_RECEIPT_SIDE_PIXELS, field="receipt")

@@ -1,8 +1,11 @@
+import io
 from datetime import date
 
 import factory
+from django.core.files.uploadedfile import SimpleUploadedFile
 from django.utils import timezone
 from factory.django import DjangoModelFactory
+from PIL import Image
 
 from fernpay.contracts.tests.factories import ContractFactory
 from fernpay.expenses.models import Expense, ExpenseCategory, ExpenseStatus
@@ -24,3 +27,9 @@ class ExpenseFactory(DjangoModelFactory):
     usd_cents = 1570
     category = ExpenseCategory.MEALS
     submitted_at = factory.LazyFunction(timezone.now)
+
+
+def build_receipt_upload(*, size=(60, 80), image_format="JPEG", **save_options):
+    content = io.BytesIO()
+    Image.new("RGB", size, "white").save(content, image_format, **save_options)
+    return SimpleUploadedFile(f"receipt.{image_format.lower()}", content.getvalue())

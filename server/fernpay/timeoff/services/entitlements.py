@@ -3,13 +3,13 @@ from decimal import Decimal
 from django.db import transaction
 
 from fernpay.contracts.models import Contract
+from fernpay.contracts.services.revisions import lock_contract
 from fernpay.core.errors import DomainError
 from fernpay.notifications.models import Category, Notification, Resource
 from fernpay.notifications.services import notify
 from fernpay.timeoff.balances import compute_balances
 from fernpay.timeoff.day_counts import format_days
 from fernpay.timeoff.models import LeaveEntitlement, LeaveType
-from fernpay.timeoff.services.locks import lock_contract
 
 
 @transaction.atomic
@@ -17,7 +17,7 @@ def set_entitlement(
     *, contract: Contract, year: int, days: Decimal, covers_later_years: bool = False
 ) -> LeaveEntitlement:
     """Set the annual leave of `year`. It cannot be less than the days already booked."""
-    contract = lock_contract(contract.id)
+    lock_contract(contract)
     last_year = year
     if covers_later_years:
         end_dates = contract.time_off_requests.values_list("end_date", flat=True)

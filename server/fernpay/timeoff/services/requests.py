@@ -11,13 +11,14 @@ from django.db import transaction
 from django.utils import timezone
 
 from fernpay.contracts.selectors import resolve_signed_contract
+from fernpay.contracts.services.revisions import lock_contract
 from fernpay.core.dates import format_date
 from fernpay.core.errors import DomainError
 from fernpay.timeoff.balances import compute_remaining_days
 from fernpay.timeoff.day_counts import count_days_by_year, format_days
 from fernpay.timeoff.models import LeaveType, TimeOffRequest, TimeOffStatus
 from fernpay.timeoff.selectors import list_active_requests
-from fernpay.timeoff.services.locks import lock_contract, lock_time_off
+from fernpay.timeoff.services.locks import lock_time_off
 from fernpay.users.models import User
 
 MAX_CALENDAR_DAYS = 366
@@ -36,7 +37,8 @@ class TimeOffDetails:
 def request_time_off(
     *, user: User, contract_id: UUID | None, details: TimeOffDetails
 ) -> TimeOffRequest:
-    contract = lock_contract(resolve_signed_contract(user=user, contract_id=contract_id).id)
+    contract = resolve_signed_contract(user=user, contract_id=contract_id)
+    lock_contract(contract)
     time_off = TimeOffRequest(contract=contract, status=TimeOffStatus.PENDING, **asdict(details))
     _validate_and_save(time_off, today=user.get_today())
     return time_off

@@ -1,0 +1,74 @@
+import pytest
+
+from fernpay.expenses.models import ExpenseStatus
+from fernpay.expenses.tests.factories import ExpenseFactory
+
+
+def test_overview_totals_submitted_and_approved_expenses(api_client, contract):
+    ExpenseFactory(contract=contract, usd_cents=1570)
+    ExpenseFactory(contract=contract, usd_cents=21_585)
+    ExpenseFactory(contract=contract, usd_cents=9600, status=ExpenseStatus.APPROVED)
+    ExpenseFactory(contract=contract, status=ExpenseStatus.REJECTED)
+
+    overview = api_client.get("/expenses/overview").json()
+
+    assert (overview["submittedCents"], overview["approvedCents"]) == (23_155, 9600)
+
+
+def test_overview_omits_reimbursed_expenses(api_client, contract):
+    ExpenseFactory(contract=contract, status=ExpenseStatus.REIMBURSED)
+
+    assert api_client.get("/expenses/overview").json()["unreimbursed"] == []
+
+
+def test_approved_expense_is_expected_on_the_next_payday(api_client, contract):
+    expense = ExpenseFactory(contract=contract, status=ExpenseStatus.APPROVED)
+
+    assert api_client.get(f"/expenses/{expense.id}").json()["expectedPayDate"] == "2027-03-31"
+
+
+def test_list_filters_by_status(api_client, contract):
+    ExpenseFactory(contract=contract)
+    reimbursed = ExpenseFactory(contract=contract, status=ExpenseStatus.REIMBURSED)
+
+    results = api_client.get("/expenses?status=reimbursed").json()["results"]
+
+    assert [expense["id"] for expense in results] == [str(reimbursed.id)]
+
+
+def test_list_omits_other_workers(api_client):
+    ExpenseFactory()
+
+    assert api_client.get("/expenses").json()["results"] == []
+
+
+@pytest.mark.parametrize("path", ["/expenses", "/expenses/overview"])
+def test_query_count_is_constant(api_client, contract, django_assert_num_queries, path):
+    ExpenseFactory.create_batch(5, contract=contract, status=ExpenseStatus.APPROVED)
+
+    with django_assert_num_queries(3):
+        api_client.get(path)
+
+
+@pytest.mark.parametrize(
+    ("overrides", "expected_is_duplicate"),
+    [
+        ({"merchant": "Lumen"}, True),
+        ({"date": "2027-02-25"}, False),
+        ({"amount": "12.41"}, False),
+        ({"currency": "EUR"}, False),
+    ],
+)
+def test_duplicate_has_the_same_date_amount_and_currency(
+    post_expense, overrides, expected_is_duplicate
+):
+    post_expense()
+
+    assert post_expense(**overrides).json()["isDuplicate"] is expected_is_duplicate
+
+
+def test_earlier_expense_is_not_flagged_as_duplicate(api_client, post_expense):
+    first_id = post_expense().json()["id"]
+    post_expense()
+
+    assert api_client.get(f"/expenses/{first_id}").json()["isDuplicate"] is False
