@@ -1,0 +1,90 @@
+"""The contract changes that take a date, refused for days that payroll has already paid."""
+
+from datetime import date
+
+from django.db import transaction
+
+from fernpay.contracts.models import Allowance, AllowanceFrequency, Contract, SalaryChange
+from fernpay.contracts.services import contracts, endings
+from fernpay.core.dates import ONE_DAY, format_date
+from fernpay.core.errors import DomainError
+from fernpay.payroll.selectors import get_paid_through_date
+from fernpay.payroll.services.locking import lock_payroll
+
+
+class PeriodPaidError(DomainError):
+    def __init__(self, *, paid_through_date: date, field: str) -> None:
+        super().__init__(
+            "period_already_paid",
+            f"This contract is paid through {format_date(paid_through_date)}. "
+            "Choose a later date, and correct past pay with an adjustment.",
+            field=field,
+        )
+
+
+@transaction.atomic
+def change_salary(
+    *, contract: Contract, effective_date: date, base_salary_minor: int
+) -> SalaryChange:
+    _check_first_day(contract, effective_date, field="effective_date")
+    return contracts.change_salary(
+        contract=contract, effective_date=effective_date, base_salary_minor=base_salary_minor
+    )
+
+
+@transaction.atomic
+def add_allowance(
+    *,
+    contract: Contract,
+    name: str,
+    amount_minor: int,
+    frequency: str,
+    start_date: date | None = None,
+) -> Allowance:
+    """Add an allowance. A monthly one starts by default on `get_default_allowance_start`."""
+    if frequency == AllowanceFrequency.MONTHLY:
+        start_date = start_date or get_default_allowance_start(contract=contract)
+        _check_first_day(contract, start_date, field="start_date")
+    return contracts.add_allowance(
+        contract=contract,
+        name=name,
+        amount_minor=amount_minor,
+        frequency=frequency,
+        start_date=start_date,
+    )
+
+
+def get_default_allowance_start(*, contract: Contract) -> date:
+    """Return the start of the current pay period, or of the next if the current one is paid."""
+    start_date = contracts.get_default_allowance_start(contract=contract)
+    paid_through_date = get_paid_through_date(contract=contract)
+    return max(start_date, paid_through_date + ONE_DAY) if paid_through_date else start_date
+
+
+@transaction.atomic
+def end_allowance(*, allowance: Allowance, end_date: date) -> None:
+    _check_last_day(allowance.contract, end_date)
+    contracts.end_allowance(allowance=allowance, end_date=end_date)
+
+
+@transaction.atomic
+def end_contract(*, contract: Contract, end_date: date) -> None:
+    _check_last_day(contract, end_date)
+    endings.end_contract(contract=contract, end_date=end_date)
+
+
+def _check_first_day(contract: Contract, day: date, *, field: str) -> None:
+    paid_through_date = _lock_paid_through_date(contract)
+    if paid_through_date and day <= paid_through_date:
+        raise PeriodPaidError(paid_through_date=paid_through_date, field=field)
+
+
+def _check_last_day(contract: Contract, day: date) -> None:
+    paid_through_date = _lock_paid_through_date(contract)
+    if paid_through_date and day < paid_through_date:
+        raise PeriodPaidError(paid_through_date=paid_through_date, field="end_date")
+
+
+def _lock_paid_through_date(contract: Contract) -> date | None:
+    lock_payroll(employer_id=contract.employer_id)
+    return get_paid_through_date(contract=contract)
