@@ -3,7 +3,9 @@ import secrets
 from dataclasses import dataclass
 from datetime import timedelta
 
+from django.db import transaction
 from django.db.models import QuerySet
+from django.dispatch import Signal
 from django.utils import timezone
 from rest_framework_simplejwt.tokens import AccessToken
 
@@ -12,6 +14,9 @@ from fernpay.users.models import DeviceSession, User
 SESSION_ID_CLAIM = "sid"
 IDLE_TIMEOUT = timedelta(days=30)
 LAST_USED_RESOLUTION = timedelta(hours=1)
+
+# Sent with `session_ids` inside the revoking transaction, for the layers above this one.
+sessions_revoked = Signal()
 
 
 @dataclass(frozen=True)
@@ -47,8 +52,12 @@ def record_session_use(*, session: DeviceSession) -> None:
         DeviceSession.objects.filter(id=session.id).update(last_used_at=now)
 
 
+@transaction.atomic
 def revoke_sessions(*, sessions: QuerySet[DeviceSession]) -> None:
-    sessions.filter(revoked_at=None).update(revoked_at=timezone.now())
+    """End `sessions`: their tokens get 401, their sockets close and their pushes stop."""
+    session_ids = list(sessions.filter(revoked_at=None).values_list("id", flat=True))
+    DeviceSession.objects.filter(id__in=session_ids).update(revoked_at=timezone.now())
+    sessions_revoked.send(sender=DeviceSession, session_ids=session_ids)
 
 
 def hash_device_secret(device_secret: str) -> str:

@@ -1,0 +1,110 @@
+"""The WebSocket at /live.
+
+The client sends its session token as the first text frame, so that no URL or access log holds it.
+The server then sends JSON objects:
+
+    {"type": "ready"}                         refetch everything; later changes will be announced
+    {"type": "changed", "resources": [...]}   refetch these values of `Resource`
+    {"type": "heartbeat"}                     every HEARTBEAT_INTERVAL_SECONDS
+"""
+
+import asyncio
+import json
+import logging
+from enum import IntEnum
+from typing import Any
+
+from channels.db import database_sync_to_async
+from channels.generic.websocket import AsyncWebsocketConsumer
+from django.db import Error as DatabaseError
+from redis import RedisError
+
+from fernpay.notifications.live import (
+    is_connection_active,
+    register_connection,
+    remove_connections,
+)
+from fernpay.users.authentication import find_session
+
+logger = logging.getLogger(__name__)
+
+AUTHENTICATION_TIMEOUT_SECONDS = 10
+HEARTBEAT_INTERVAL_SECONDS = 25
+
+
+class CloseCode(IntEnum):
+    INVALID_SESSION = 4401
+    AUTHENTICATION_TIMEOUT = 4408
+    RECONNECT = 4503
+
+
+class LiveConsumer(AsyncWebsocketConsumer):
+    is_authenticated = False
+    timer_task: asyncio.Task[None] | None = None
+
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
+        # Channels skips disconnect() when its layer raises, so the cleanup is here.
+        try:
+            await super().__call__(scope, receive, send)
+        except RedisError as error:
+            logger.warning("Closing a socket because the channel layer failed: %r", error)
+            await self.close(CloseCode.RECONNECT)
+        finally:
+            self._cancel_timer()
+            if self.is_authenticated:
+                await database_sync_to_async(remove_connections)([self.channel_name])
+
+    async def connect(self) -> None:
+        await self.accept()
+        self.timer_task = asyncio.create_task(self._close_after_authentication_timeout())
+
+    async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
+        if self.is_authenticated:
+            return
+        session_token = text_data or ""
+        session = await database_sync_to_async(find_session)(session_token)
+        if session is None:
+            await self.close(CloseCode.INVALID_SESSION)
+            return
+        self.is_authenticated = True
+        self._cancel_timer()
+        await database_sync_to_async(register_connection)(
+            session=session, channel_name=self.channel_name
+        )
+        await self._send_json({"type": "ready"})
+        self.timer_task = asyncio.create_task(self._send_heartbeats(session_token))
+
+    async def send_changes(self, event: dict[str, Any]) -> None:
+        await self._send_json({"type": "changed", "resources": event["resources"]})
+
+    async def end_session(self, event: dict[str, Any]) -> None:
+        await self.close(CloseCode.INVALID_SESSION)
+
+    async def _close_after_authentication_timeout(self) -> None:
+        await asyncio.sleep(AUTHENTICATION_TIMEOUT_SECONDS)
+        await self.close(CloseCode.AUTHENTICATION_TIMEOUT)
+
+    async def _send_heartbeats(self, session_token: str) -> None:
+        while True:
+            await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
+            if close_code := await self._find_close_code(session_token):
+                await self.close(close_code)
+                return
+            await self._send_json({"type": "heartbeat"})
+
+    @database_sync_to_async
+    def _find_close_code(self, session_token: str) -> CloseCode | None:
+        """Detect what no event reports: an expired session, or an event that was not published."""
+        try:
+            if is_connection_active(self.channel_name):
+                return None
+            return CloseCode.RECONNECT if find_session(session_token) else CloseCode.INVALID_SESSION
+        except DatabaseError:
+            return CloseCode.RECONNECT
+
+    def _cancel_timer(self) -> None:
+        if self.timer_task:
+            self.timer_task.cancel()
+
+    async def _send_json(self, message: dict[str, Any]) -> None:
+        await self.send(json.dumps(message))
