@@ -826,6 +826,128 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /notifications:
+    get:
+      operationId: listNotifications
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - notifications
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notifications/{notification_id}/read:
+    post:
+      operationId: markNotificationRead
+      parameters:
+      - in: path
+        name: notification_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkReadRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notifications/preferences:
+    get:
+      operationId: listNotificationPreferences
+      tags:
+      - notifications
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/NotificationPreference'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: updateNotificationPreference
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotificationPreferenceChangeRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPreference'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notifications/unread-count:
+    get:
+      operationId: getUnreadCount
+      tags:
+      - notifications
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /payout-methods:
     get:
       operationId: getPayoutMethods
@@ -933,6 +1055,29 @@ paths:
       description: Signs this device out.
       tags:
       - authentication
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /session/push-token:
+    put:
+      operationId: registerPushToken
+      description: Stores the Expo push token of this device until its session ends.
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushTokenRequest'
+        required: true
       security:
       - sessionToken: []
       responses:
@@ -2029,6 +2174,17 @@ components:
       - pendingDays
       - usedDays
       - year
+    MarkReadRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        includeOlder:
+          type: boolean
+          default: false
     NewDestinationRequest:
       type: object
       description: |-
@@ -2177,6 +2333,126 @@ components:
           maxLength: 1000
       required:
       - quoteToken
+    Notification:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        category:
+          enum:
+          - pay
+          - withdrawals
+          - cards
+          - reviews
+          - contracts
+          - insurance
+          - security
+          type: string
+          x-spec-enum-id: 288cd67ebdddee84
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        body:
+          type: string
+          readOnly: true
+        link:
+          type: string
+          readOnly: true
+          description: Deep link path, such as "transactions/<id>".
+        resources:
+          type: array
+          items:
+            enum:
+            - session
+            - wallet
+            - destinations
+            - auto_withdrawal
+            - cards
+            - expenses
+            - timeoff
+            - contracts
+            - insurance
+            - payslips
+            - notifications
+            type: string
+            x-spec-enum-id: c4574e57e154320b
+          readOnly: true
+          description: What the app must refetch.
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        readAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - body
+      - category
+      - createdAt
+      - id
+      - link
+      - readAt
+      - resources
+      - title
+    NotificationPreference:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        category:
+          enum:
+          - pay
+          - withdrawals
+          - cards
+          - reviews
+          - contracts
+          - insurance
+          - security
+          type: string
+          x-spec-enum-id: 288cd67ebdddee84
+          readOnly: true
+        isPushEnabled:
+          type: boolean
+          readOnly: true
+        isEmailEnabled:
+          type: boolean
+          readOnly: true
+      required:
+      - category
+      - isEmailEnabled
+      - isPushEnabled
+    NotificationPreferenceChangeRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        category:
+          enum:
+          - pay
+          - withdrawals
+          - cards
+          - reviews
+          - contracts
+          - insurance
+          - security
+          type: string
+          x-spec-enum-id: 288cd67ebdddee84
+        isPushEnabled:
+          type: boolean
+        isEmailEnabled:
+          type: boolean
+      required:
+      - category
     PaginatedExpenseList:
       type: object
       required:
@@ -2187,6 +2463,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Expense'
+        next:
+          type: string
+          nullable: true
+    PaginatedNotificationList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
         next:
           type: string
           nullable: true
@@ -2398,6 +2687,21 @@ components:
       required:
       - methods
       - minimumCents
+    PushTokenRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 200
+          pattern: ^Expo(nent)?PushToken\[[!-~]+\]$
+      required:
+      - token
     Quote:
       type: object
       description: |-
@@ -2851,6 +3155,19 @@ components:
       - summary
       - type
       - verified
+    UnreadCount:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        unreadCount:
+          type: integer
+          maximum: 100
+      required:
+      - unreadCount
     UnsignedContract:
       type: object
       description: Renders a model. Its fields are read-only, so the schema marks

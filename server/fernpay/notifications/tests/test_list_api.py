@@ -1,5 +1,6 @@
 from fernpay.notifications.services import notify
 from fernpay.notifications.tests.factories import build_notification, create_notification
+from fernpay.users.models import DeletionStatus
 from fernpay.users.tests.factories import UserFactory
 
 
@@ -14,6 +15,14 @@ def test_list_has_own_notifications_newest_first(api_client, worker):
     create_notification(UserFactory(), title="Of another worker")
 
     assert list_unread_titles(api_client) == ["Second", "First"]
+
+
+def test_deleted_worker_gets_no_entry(db):
+    user = UserFactory(deletion_status=DeletionStatus.DONE)
+
+    create_notification(user)
+
+    assert not user.notifications.exists()
 
 
 def test_page_takes_two_queries(api_client, worker, django_assert_num_queries):

@@ -2,7 +2,7 @@ import pytest
 from channels.db import database_sync_to_async
 from channels.layers import InMemoryChannelLayer
 from channels.testing import WebsocketCommunicator
-from django.db import transaction
+from django.db import connections, transaction
 from redis import ConnectionError as RedisConnectionError
 
 from fernpay.notifications import consumers
@@ -16,6 +16,13 @@ from fernpay.users.tests.factories import UserFactory
 pytestmark = pytest.mark.django_db(transaction=True)
 
 RECEIVE_TIMEOUT_SECONDS = 10
+
+
+@pytest.fixture(autouse=True)
+async def close_consumer_database_connection():
+    # The communicator disables the cleanup that follows each query of a consumer.
+    yield
+    await database_sync_to_async(connections.close_all)()
 
 
 @pytest.fixture
