@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 
 from fernpay.contracts.models import Contract
@@ -9,6 +10,15 @@ from fernpay.users.models import User
 
 def is_awaiting_invitation(*, user: User) -> bool:
     return not user.contracts.exists()
+
+
+def get_contracts(*, user: User) -> QuerySet[Contract]:
+    """Return the contracts of `user`, latest first, with the relations that make up their pay."""
+    return (
+        user.contracts.select_related("employer")
+        .prefetch_related("allowances", "salary_changes")
+        .order_by("-start_date", "-created_at")
+    )
 
 
 def resolve_signed_contract(*, user: User, contract_id: UUID | None) -> Contract:

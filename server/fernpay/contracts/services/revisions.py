@@ -1,5 +1,7 @@
 """The steps that every change to a contract shares."""
 
+from http import HTTPStatus
+
 from fernpay.contracts.models import Contract, ContractStatus
 from fernpay.core.errors import DomainError
 
@@ -29,3 +31,12 @@ def start_revision(contract: Contract) -> None:
         contract.document = ""
         contract.document_sha256 = ""
     contract.save(update_fields=["revision", "document", "document_sha256"])
+
+
+def check_revision(contract: Contract, expected_revision: int) -> None:
+    if contract.revision != expected_revision:
+        raise DomainError(
+            "contract_changed",
+            f"{contract.employer.name} has changed this contract. Please read the new version.",
+            status=HTTPStatus.CONFLICT,
+        )
