@@ -5,7 +5,6 @@ from functools import partial
 from dateutil.relativedelta import relativedelta
 
 from dev.seed.scenario import Scenario, SeedEvent
-from fernpay.core.dates import ONE_DAY
 from fernpay.contracts.models import (
     AllowanceFrequency,
     Contract,
@@ -15,6 +14,7 @@ from fernpay.contracts.models import (
 )
 from fernpay.contracts.services.contracts import ContractTerms, add_allowance, create_contract
 from fernpay.contracts.services.employers import create_employer
+from fernpay.core.dates import ONE_DAY
 from fernpay.users.models import User
 
 

@@ -38,7 +38,14 @@ def _generate_rows(day: date) -> Iterator[list[object]]:
     )
     for policy in policies.iterator(chunk_size=2000):
         user = policy.user
-        shared_cells = [policy.id, policy.plan.name, str(user), user.email, user.country, policy.paid_through]
+        shared_cells = [
+            policy.id,
+            policy.plan.name,
+            str(user),
+            user.email,
+            user.country,
+            policy.paid_through,
+        ]
         yield [*shared_cells, str(user), "Policyholder", "", policy.start_date, policy.end_date]
         for dependent in policy.dependents.all():
             yield [

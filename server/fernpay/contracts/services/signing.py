@@ -44,5 +44,7 @@ def decline_contract(*, contract: Contract, note: str) -> None:
 def _lock_offer(contract: Contract) -> None:
     lock_contract(contract)
     if contract.status != ContractStatus.PENDING_SIGNATURE:
-        reason = "This contract is already signed." if contract.signed_at else "This offer is closed."
+        reason = (
+            "This contract is already signed." if contract.signed_at else "This offer is closed."
+        )
         raise DomainError("offer_closed", reason, status=HTTPStatus.CONFLICT)

@@ -55,7 +55,9 @@ def charge_premium(*, user: User, plan: InsurancePlan, amount_cents: int) -> Tra
     try:
         post_transfers([transfer])
     except InsufficientFundsError as error:
-        raise ShortfallError(amount_cents=amount_cents, missing_cents=error.missing_cents) from error
+        raise ShortfallError(
+            amount_cents=amount_cents, missing_cents=error.missing_cents
+        ) from error
     return debit
 
 
