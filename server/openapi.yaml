@@ -296,6 +296,172 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /contracts:
+    get:
+      operationId: listContracts
+      tags:
+      - contracts
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Contract'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /contracts/{contract_id}:
+    get:
+      operationId: getContract
+      parameters:
+      - in: path
+        name: contract_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contracts
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contract'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /contracts/{contract_id}/decline:
+    post:
+      operationId: declineContract
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A repeat with the same key and body returns the first response.
+        required: true
+      - in: path
+        name: contract_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contracts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ContractDeclineRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contract'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /contracts/{contract_id}/document:
+    get:
+      operationId: getContractDocument
+      parameters:
+      - in: path
+        name: contract_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: revision
+        schema:
+          type: integer
+        description: If given, any other revision is refused with 409.
+      tags:
+      - contracts
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /contracts/{contract_id}/sign:
+    post:
+      operationId: signContract
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A repeat with the same key and body returns the first response.
+        required: true
+      - in: header
+        name: X-Step-Up-Token
+        schema:
+          type: string
+        description: A token from POST /session/step-up.
+        required: true
+      - in: path
+        name: contract_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contracts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ContractSignatureRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contract'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /countries:
     get:
       operationId: listCountries
@@ -486,6 +652,29 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /employment:
+    get:
+      operationId: listEmployment
+      description: Returns the pay details of each active contract.
+      tags:
+      - contracts
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Employment'
+          description: ''
         default:
           description: The request was refused or failed.
           content:
@@ -782,6 +971,271 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /insurance/plans:
+    get:
+      operationId: listInsurancePlans
+      tags:
+      - insurance
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/InsurancePlan'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /insurance/policies:
+    get:
+      operationId: listPolicies
+      description: Returns the worker's policies, newest first. Only the first can
+        be in force.
+      tags:
+      - insurance
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Policy'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: buyPolicy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A repeat with the same key and body returns the first response.
+        required: true
+      tags:
+      - insurance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PolicyPurchaseRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Policy'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /insurance/policies/{policy_id}/cancel:
+    post:
+      operationId: cancelPolicy
+      parameters:
+      - in: path
+        name: policy_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - insurance
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Policy'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /insurance/policies/{policy_id}/dependents:
+    post:
+      operationId: addDependent
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A repeat with the same key and body returns the first response.
+        required: true
+      - in: path
+        name: policy_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - insurance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewDependentRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Policy'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /insurance/policies/{policy_id}/dependents/{dependent_id}:
+    delete:
+      operationId: removeDependent
+      parameters:
+      - in: path
+        name: dependent_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: policy_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - insurance
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Policy'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /insurance/policies/{policy_id}/pay:
+    post:
+      operationId: payOverduePremium
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A repeat with the same key and body returns the first response.
+        required: true
+      - in: path
+        name: policy_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - insurance
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Policy'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /insurance/policies/{policy_id}/resume:
+    post:
+      operationId: resumePolicy
+      description: Undoes a cancellation.
+      parameters:
+      - in: path
+        name: policy_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - insurance
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Policy'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /insurance/quote:
+    post:
+      operationId: quotePolicy
+      description: Validates and prices a purchase. Writes nothing.
+      tags:
+      - insurance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PolicyOrderRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PolicyQuote'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /me:
     get:
       operationId: getProfile
@@ -820,6 +1274,46 @@ paths:
               schema:
                 $ref: '#/components/schemas/User'
           description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /me/email-confirmation:
+    post:
+      operationId: confirmEmail
+      description: Confirms the address with the token of a link that this worker
+        requested.
+      tags:
+      - contracts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailConfirmationRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /me/email-confirmation/link:
+    post:
+      operationId: sendEmailConfirmationLink
+      tags:
+      - contracts
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: The request was refused or failed.
           content:
@@ -1489,6 +1983,47 @@ components:
       - city
       - country
       - line1
+    Allowance:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+          maxLength: 100
+        amount:
+          type: string
+          readOnly: true
+        frequency:
+          enum:
+          - monthly
+          - one_off
+          type: string
+          x-spec-enum-id: dc5a972afe15f873
+          readOnly: true
+        startDate:
+          type: string
+          format: date
+          readOnly: true
+          description: First day on which a monthly allowance accrues.
+        endDate:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+          description: Last such day.
+      required:
+      - amount
+      - endDate
+      - frequency
+      - id
+      - name
+      - startDate
     Card:
       type: object
       description: Renders a model. Its fields are read-only, so the schema marks
@@ -1679,6 +2214,166 @@ components:
       properties:
         address:
           $ref: '#/components/schemas/AddressRequest'
+    Contract:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        employerName:
+          type: string
+          readOnly: true
+        fullName:
+          type: string
+          readOnly: true
+          maxLength: 200
+        role:
+          type: string
+          readOnly: true
+          maxLength: 200
+        type:
+          enum:
+          - ongoing
+          - fixed
+          - milestone
+          type: string
+          x-spec-enum-id: 041055a2b3d75bf1
+          readOnly: true
+        status:
+          enum:
+          - pending_signature
+          - active
+          - ended
+          - terminated
+          type: string
+          x-spec-enum-id: de5a3988f9d3eb7c
+          readOnly: true
+        startDate:
+          type: string
+          format: date
+          readOnly: true
+        endDate:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+          description: Before `start_date` if the contract was terminated before it
+            began.
+        baseSalary:
+          type: string
+          readOnly: true
+        payCurrency:
+          type: string
+          readOnly: true
+          maxLength: 3
+        payFrequency:
+          enum:
+          - monthly
+          - biweekly
+          - weekly
+          type: string
+          x-spec-enum-id: 2911be89e51e7567
+          readOnly: true
+        annualLeaveDays:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,1})?$
+          readOnly: true
+        employment:
+          allOf:
+          - $ref: '#/components/schemas/Employment'
+          readOnly: true
+        revision:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+          description: Identifies the terms and document that the worker reads and
+            signs.
+        documentUrl:
+          type: string
+          readOnly: true
+        documentSha256:
+          type: string
+          readOnly: true
+          maxLength: 64
+        signedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          description: A contract without it is never paid.
+        signedName:
+          type: string
+          readOnly: true
+          description: As the worker typed it. Empty if signed elsewhere.
+          maxLength: 200
+        declinedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        terminationNote:
+          type: string
+          readOnly: true
+          description: The worker's if declined, otherwise the employer's.
+          maxLength: 500
+      required:
+      - annualLeaveDays
+      - baseSalary
+      - declinedAt
+      - documentSha256
+      - documentUrl
+      - employerName
+      - employment
+      - endDate
+      - fullName
+      - id
+      - payCurrency
+      - payFrequency
+      - revision
+      - role
+      - signedAt
+      - signedName
+      - startDate
+      - status
+      - terminationNote
+      - type
+    ContractDeclineRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        note:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - note
+    ContractSignatureRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        signedName:
+          type: string
+          minLength: 1
+          maxLength: 200
+        revision:
+          type: integer
+          description: The revision whose document the worker read.
+      required:
+      - revision
+      - signedName
     Country:
       type: object
       description: |-
@@ -1758,6 +2453,68 @@ components:
       - digits
       - isStablecoin
       - name
+    Dependent:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+          maxLength: 200
+        relation:
+          enum:
+          - spouse
+          - child
+          - parent
+          - other
+          type: string
+          x-spec-enum-id: 98c21558d2762c32
+          readOnly: true
+        birthDate:
+          type: string
+          format: date
+          readOnly: true
+        isEligibleAtRenewal:
+          type: boolean
+          readOnly: true
+      required:
+      - birthDate
+      - id
+      - isEligibleAtRenewal
+      - name
+      - relation
+    DependentDetailsRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        relation:
+          enum:
+          - spouse
+          - child
+          - parent
+          - other
+          type: string
+          x-spec-enum-id: 98c21558d2762c32
+        birthDate:
+          type: string
+          format: date
+      required:
+      - birthDate
+      - name
+      - relation
     Destination:
       type: object
       description: Renders a model. Its fields are read-only, so the schema marks
@@ -1866,6 +2623,79 @@ components:
         address:
           type: string
           maxLength: 120
+    EmailConfirmationRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - token
+    Employment:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        contractId:
+          type: string
+          format: uuid
+        payCurrency:
+          type: string
+        payFrequency:
+          enum:
+          - monthly
+          - biweekly
+          - weekly
+          type: string
+          x-spec-enum-id: 2911be89e51e7567
+        baseSalary:
+          type: string
+          description: Per pay period.
+        monthlySalary:
+          type: string
+        totalMonthly:
+          type: string
+        allowances:
+          type: array
+          items:
+            $ref: '#/components/schemas/Allowance'
+        oneOffAllowances:
+          type: array
+          items:
+            $ref: '#/components/schemas/Allowance'
+        upcomingAllowances:
+          type: array
+          items:
+            $ref: '#/components/schemas/Allowance'
+        upcomingSalaryChanges:
+          type: array
+          items:
+            $ref: '#/components/schemas/SalaryChange'
+        nextPayday:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - allowances
+      - baseSalary
+      - contractId
+      - monthlySalary
+      - nextPayday
+      - oneOffAllowances
+      - payCurrency
+      - payFrequency
+      - totalMonthly
+      - upcomingAllowances
+      - upcomingSalaryChanges
     ErrorBody:
       type: object
       description: |-
@@ -2134,6 +2964,46 @@ components:
       - transactions
       - unsignedContracts
       - wallet
+    InsurancePlan:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+          maxLength: 60
+        tier:
+          type: string
+          readOnly: true
+          maxLength: 30
+        premiumCents:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+          readOnly: true
+        dependentPremiumCents:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+          readOnly: true
+        coverage:
+          type: string
+          readOnly: true
+          description: One benefit per line.
+      required:
+      - coverage
+      - dependentPremiumCents
+      - id
+      - name
+      - premiumCents
+      - tier
     LeaveBalance:
       type: object
       description: |-
@@ -2185,6 +3055,37 @@ components:
         includeOlder:
           type: boolean
           default: false
+    NewDependentRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        relation:
+          enum:
+          - spouse
+          - child
+          - parent
+          - other
+          type: string
+          x-spec-enum-id: 98c21558d2762c32
+        birthDate:
+          type: string
+          format: date
+        expectedChargeCents:
+          type: integer
+          description: The amount that the worker was shown. Any other is refused
+            with 409.
+      required:
+      - birthDate
+      - name
+      - relation
     NewDestinationRequest:
       type: object
       description: |-
@@ -2687,6 +3588,171 @@ components:
       required:
       - methods
       - minimumCents
+    Policy:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        planId:
+          type: string
+          format: uuid
+          readOnly: true
+        plan:
+          allOf:
+          - $ref: '#/components/schemas/InsurancePlan'
+          readOnly: true
+        status:
+          enum:
+          - active
+          - cancelled
+          - lapsed
+          type: string
+          x-spec-enum-id: 60de7e3b5b901b99
+          readOnly: true
+        hasEnded:
+          type: boolean
+          readOnly: true
+        startDate:
+          type: string
+          format: date
+          readOnly: true
+        endDate:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+          description: Last day of cover, unless active.
+        paidThrough:
+          type: string
+          format: date
+          readOnly: true
+        renewsOn:
+          type: string
+          format: date
+          readOnly: true
+          description: First day that is not paid for. Always a 1st.
+        lapsesOn:
+          type: string
+          format: date
+          nullable: true
+          description: Return the day of the last attempt at an overdue renewal.
+          readOnly: true
+        refundDueCents:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+          readOnly: true
+          description: The price of the days before `start_date`, until it is refunded.
+        nextPremiumCents:
+          type: integer
+          readOnly: true
+        newDependentCents:
+          type: integer
+          readOnly: true
+          description: What adding a dependent charges today.
+        dependents:
+          type: array
+          items:
+            $ref: '#/components/schemas/Dependent'
+          readOnly: true
+        removedDependents:
+          type: array
+          items:
+            $ref: '#/components/schemas/Dependent'
+          readOnly: true
+          description: Those who stay covered until `paidThrough` only.
+      required:
+      - dependents
+      - endDate
+      - hasEnded
+      - id
+      - lapsesOn
+      - newDependentCents
+      - nextPremiumCents
+      - paidThrough
+      - plan
+      - planId
+      - refundDueCents
+      - removedDependents
+      - renewsOn
+      - startDate
+      - status
+    PolicyOrderRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        planId:
+          type: string
+          format: uuid
+        dependents:
+          type: array
+          items:
+            $ref: '#/components/schemas/DependentDetailsRequest'
+      required:
+      - planId
+    PolicyPurchaseRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        planId:
+          type: string
+          format: uuid
+        dependents:
+          type: array
+          items:
+            $ref: '#/components/schemas/DependentDetailsRequest'
+        expectedTotalCents:
+          type: integer
+          description: The amount that the worker was shown. Any other is refused
+            with 409.
+      required:
+      - planId
+    PolicyQuote:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        plan:
+          $ref: '#/components/schemas/InsurancePlan'
+        startDate:
+          type: string
+          format: date
+        renewsOn:
+          type: string
+          format: date
+        totalCents:
+          type: integer
+        refundCents:
+          type: integer
+          description: Credited on `renewsOn`.
+        nextPremiumCents:
+          type: integer
+        availableCents:
+          type: integer
+      required:
+      - availableCents
+      - nextPremiumCents
+      - plan
+      - refundCents
+      - renewsOn
+      - startDate
+      - totalCents
     PushTokenRequest:
       type: object
       description: |-
@@ -2750,6 +3816,27 @@ components:
       - sourceCents
       - targetAmount
       - targetCurrency
+    SalaryChange:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        effectiveDate:
+          type: string
+          format: date
+          readOnly: true
+          description: First day of a pay period.
+        baseSalary:
+          type: string
+          readOnly: true
+      required:
+      - baseSalary
+      - effectiveDate
+      - id
     Session:
       type: object
       description: |-

@@ -2,6 +2,7 @@ import re
 from datetime import timedelta
 
 import pytest
+from django.utils import timezone
 
 from fernpay.contracts.tests.factories import OfferFactory
 from fernpay.ledger.tests.factories import create_worker
@@ -55,7 +56,7 @@ def test_token_does_not_confirm_changed_address(api_client, mailed_token):
 
 
 def test_token_expires_after_one_hour(api_client, mailed_token, time_machine):
-    time_machine.shift(timedelta(minutes=61))
+    time_machine.move_to(timezone.now() + timedelta(minutes=61))
 
     assert post_token(api_client, mailed_token).json()["code"] == "link_expired"
 
