@@ -1442,6 +1442,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /ocr:
+    post:
+      operationId: readReceipt
+      tags:
+      - ocr
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ReceiptImageRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReceiptReading'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /payout-methods:
     get:
       operationId: getPayoutMethods
@@ -2913,6 +2939,35 @@ components:
       - expectedPayDate
       - submittedCents
       - unreimbursed
+    FieldConfidence:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        merchant:
+          type: number
+          format: double
+        date:
+          type: number
+          format: double
+        amount:
+          type: number
+          format: double
+        currency:
+          type: number
+          format: double
+        category:
+          type: number
+          format: double
+      required:
+      - amount
+      - category
+      - currency
+      - date
+      - merchant
     FxRates:
       type: object
       description: |-
@@ -3816,6 +3871,66 @@ components:
       - sourceCents
       - targetAmount
       - targetCurrency
+    ReceiptImageRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        image:
+          type: string
+          format: binary
+          description: JPEG, PNG, WebP or HEIC; up to 15 MB and 60 MP.
+      required:
+      - image
+    ReceiptReading:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        merchant:
+          type: string
+          nullable: true
+        date:
+          type: string
+          format: date
+          nullable: true
+        amount:
+          type: string
+          nullable: true
+          description: A decimal.
+        currency:
+          type: string
+          nullable: true
+          description: An old receipt may be in a currency that has since been withdrawn.
+        category:
+          enum:
+          - travel
+          - meals
+          - equipment
+          - software
+          - other
+          type: string
+          x-spec-enum-id: c9885e808aa29bd5
+        confidence:
+          type: number
+          format: double
+          description: Of the amount with its currency, from 0 to 1.
+        fieldConfidence:
+          $ref: '#/components/schemas/FieldConfidence'
+      required:
+      - amount
+      - category
+      - confidence
+      - currency
+      - date
+      - fieldConfidence
+      - merchant
     SalaryChange:
       type: object
       description: Renders a model. Its fields are read-only, so the schema marks

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from fernpay.ocr.views import ReceiptReadingView
+
+urlpatterns = [path("ocr", ReceiptReadingView.as_view())]
