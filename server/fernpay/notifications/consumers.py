@@ -11,7 +11,6 @@ The server then sends JSON objects:
 import asyncio
 import json
 import logging
-from enum import IntEnum
 from typing import Any
 
 from channels.db import database_sync_to_async
@@ -32,7 +31,9 @@ AUTHENTICATION_TIMEOUT_SECONDS = 10
 HEARTBEAT_INTERVAL_SECONDS = 25
 
 
-class CloseCode(IntEnum):
+class CloseCode:
+    """Not an IntEnum, because daphne refuses a subclass of int."""
+
     INVALID_SESSION = 4401
     AUTHENTICATION_TIMEOUT = 4408
     RECONNECT = 4503
@@ -93,7 +94,7 @@ class LiveConsumer(AsyncWebsocketConsumer):
             await self._send_json({"type": "heartbeat"})
 
     @database_sync_to_async
-    def _find_close_code(self, session_token: str) -> CloseCode | None:
+    def _find_close_code(self, session_token: str) -> int | None:
         """Detect what no event reports: an expired session, or an event that was not published."""
         try:
             if is_connection_active(self.channel_name):
