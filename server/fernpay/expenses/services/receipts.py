@@ -2,6 +2,7 @@ import io
 import uuid
 from collections.abc import Iterator
 from contextlib import contextmanager
+from typing import Any
 
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
@@ -17,7 +18,7 @@ JPEG_QUALITY = 85
 
 
 @contextmanager
-def store_receipt(upload: UploadedFile | None) -> Iterator[str]:
+def store_receipt(upload: "UploadedFile[Any] | None") -> Iterator[str]:
     """Store `upload` as an upright JPEG without metadata and yield its storage name.
 
     Enter it before the database transaction opens. On exit the file is deleted unless an expense

@@ -1,0 +1,1 @@
+from fernpay.console.admin.timeoff import balances, requests  # noqa: F401
