@@ -1,9 +1,27 @@
+from datetime import date
+from functools import partial
+
+from dateutil.relativedelta import relativedelta
+
 from dev.seed.scenario import Scenario, SeedEvent
+from fernpay.insurance.models import Dependent, InsurancePlan, Relation
 from fernpay.insurance.services.plans import create_plan
+from fernpay.insurance.services.purchases import buy_policy
+from fernpay.insurance.services.renewals import settle_due_policies
+
+INSURED_MONTH_COUNT = 5
 
 
 def list_events(scenario: Scenario) -> list[SeedEvent]:
-    return [SeedEvent(scenario.past_months[0], 0, create_plans)]
+    insured_months = scenario.past_months[-INSURED_MONTH_COUNT:]
+    return [
+        SeedEvent(scenario.past_months[0], 0, create_plans),
+        SeedEvent(insured_months[0].replace(day=12), 18, partial(insure_family, scenario)),
+        *(
+            SeedEvent(month + relativedelta(months=1), 0, settle_due_policies)
+            for month in insured_months
+        ),
+    ]
 
 
 def create_plans() -> None:
@@ -23,3 +41,13 @@ def create_plans() -> None:
             coverage="\n".join(benefits),
             is_on_sale=True,
         )
+
+
+def insure_family(scenario: Scenario) -> None:
+    year = scenario.today.year
+    dependents = [
+        Dependent(name="Chidi Okafor", relation=Relation.SPOUSE, birth_date=date(year - 36, 4, 17)),
+        Dependent(name="Zara Okafor", relation=Relation.CHILD, birth_date=date(year - 6, 9, 3)),
+    ]
+    plan = InsurancePlan.objects.get(tier="Plus")
+    buy_policy(user=scenario.worker, plan=plan, dependents=dependents)
