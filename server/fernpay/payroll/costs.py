@@ -35,29 +35,13 @@ class MonthlyTotal(NamedTuple):
     total_cents: int
 
 
-def sum_by_month(
-    rows: QuerySet[Any], *, date_field: str, cents_field: str, last_month: date
-) -> list[MonthlyTotal]:
-    """Return the totals of the 12 months up to `last_month`, oldest first."""
-    months = [
-        last_month.replace(day=1) - relativedelta(months=offset)
-        for offset in reversed(range(MONTH_COUNT))
-    ]
-    totals = dict(
-        rows.filter(**{f"{date_field}__gte": months[0]})
-        .values_list(TruncMonth(date_field))
-        .annotate(Sum(cents_field))
-    )
-    return [MonthlyTotal(month, totals.get(month, 0)) for month in months]
-
-
 def get_monthly_costs(*, employer: Employer) -> list[MonthlyTotal]:
-    return sum_by_month(
-        get_paid_runs(employer=employer),
-        date_field="payday",
-        cents_field="total_cents",
-        last_month=timezone.localdate(),
-    )
+    """Return the paid totals of the last 12 months by payday, oldest first."""
+    current_month = timezone.localdate().replace(day=1)
+    months = [current_month - relativedelta(months=offset) for offset in range(MONTH_COUNT)]
+    runs = get_paid_runs(employer=employer)
+    totals = dict(runs.values_list(TruncMonth("payday")).annotate(Sum("total_cents")))
+    return [MonthlyTotal(month, totals.get(month, 0)) for month in reversed(months)]
 
 
 def estimate_next_run_cost_cents(*, employer: Employer) -> int:

@@ -9,7 +9,7 @@ from fernpay.core.dates import format_date
 from fernpay.core.models import BaseModel
 from fernpay.expenses.models import Expense
 from fernpay.ledger.models import Transaction
-from fernpay.payroll.formatting import format_date_range
+from fernpay.payroll.formatting import format_conversion, format_period
 from fernpay.timeoff.models import TimeOffRequest
 
 
@@ -84,11 +84,9 @@ class PayrollRun(BaseModel):
         ]
 
     def __str__(self) -> str:
-        if self.kind == RunKind.MONTHLY:
-            return f"{self.start_date:%B %Y}"
         if self.kind == RunKind.OFF_CYCLE:
             return f"Off-cycle, {format_date(self.payday)}"
-        return format_date_range(self.start_date, self.end_date)
+        return format_period(self.period)
 
     @property
     def period(self) -> PayPeriod:
@@ -215,3 +213,7 @@ class PayslipLine(models.Model):
 
     def __str__(self) -> str:
         return self.description
+
+    @property
+    def conversion_text(self) -> str:
+        return format_conversion(self.amount_minor, self.currency, self.rate)

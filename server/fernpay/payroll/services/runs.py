@@ -6,7 +6,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from fernpay.contracts.models import Employer
-from fernpay.contracts.pay_calendar import get_pay_period
+from fernpay.contracts.pay_calendar import PayPeriod, get_pay_period
 from fernpay.core.background import enqueue_on_commit
 from fernpay.core.errors import DomainError
 from fernpay.payroll.errors import FundingShortError, PreviewOutdatedError
@@ -20,16 +20,22 @@ from fernpay.payroll.tasks import process_payroll_run
 def start_run(*, employer: Employer, kind: str, day: date) -> PayrollRun:
     """Calculate the preview of the period that contains `day`, replacing any earlier preview."""
     if kind == RunKind.OFF_CYCLE:
-        dates = {"start_date": day, "end_date": day, "payday": day}
+        period, payday = PayPeriod(day, day), day
     else:
         period = get_pay_period(day=day, frequency=kind, anchor_date=employer.pay_anchor_date)
-        dates = {**vars(period), "payday": period.payday}
-    if dates["start_date"] > timezone.localdate():
+        payday = period.payday
+    if period.start_date > timezone.localdate():
         raise DomainError("period_not_started", "This pay period hasn’t started yet.")
 
     lock_payroll(employer_id=employer.id)
     open_runs = PayrollRun.objects.exclude(status=RunStatus.PAID)
-    run, _ = open_runs.get_or_create(employer=employer, kind=kind, **dates)
+    run, _ = open_runs.get_or_create(
+        employer=employer,
+        kind=kind,
+        start_date=period.start_date,
+        end_date=period.end_date,
+        payday=payday,
+    )
     # The task holds the row lock of a run that is calculating already.
     if run.status != RunStatus.CALCULATING:
         run.status = RunStatus.CALCULATING
