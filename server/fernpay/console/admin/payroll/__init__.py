@@ -1,0 +1,1 @@
+from fernpay.console.admin.payroll import runs  # noqa: F401
