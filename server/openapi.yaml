@@ -658,6 +658,29 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /earnings:
+    get:
+      operationId: listEarnings
+      description: Returns each month that has a payslip, oldest first.
+      tags:
+      - payroll
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/MonthlyEarnings'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /employment:
     get:
       operationId: listEmployment
@@ -964,6 +987,54 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Home'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /income:
+    get:
+      operationId: getIncomeSummary
+      tags:
+      - statements
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IncomeSummary'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /income/letter:
+    get:
+      operationId: getIncomeLetter
+      parameters:
+      - in: query
+        name: addressee
+        schema:
+          type: string
+          default: ''
+          maxLength: 80
+      tags:
+      - statements
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
           description: ''
         default:
           description: The request was refused or failed.
@@ -1488,6 +1559,98 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /payslips:
+    get:
+      operationId: listPayslips
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: paydayFrom
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: paydayTo
+        schema:
+          type: string
+          format: date
+      tags:
+      - payroll
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPayslipList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /payslips/{payslip_id}:
+    get:
+      operationId: getPayslip
+      parameters:
+      - in: path
+        name: payslip_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payroll
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayslipDetail'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /payslips/{payslip_id}/document:
+    get:
+      operationId: getPayslipDocument
+      parameters:
+      - in: path
+        name: payslip_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payroll
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /quote:
     get:
       operationId: getQuote
@@ -1628,6 +1791,110 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/StepUp'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /statement:
+    get:
+      operationId: getStatement
+      parameters:
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive. A future date means today.
+        required: true
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - statements
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Statement'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /statement/csv:
+    get:
+      operationId: getStatementCsv
+      parameters:
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive. A future date means today.
+        required: true
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - statements
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /statement/pdf:
+    get:
+      operationId: getStatementPdf
+      parameters:
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive. A future date means today.
+        required: true
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - statements
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
           description: ''
         default:
           description: The request was refused or failed.
@@ -1915,6 +2182,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Withdrawal'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /withdrawals/{withdrawal_id}/receipt:
+    get:
+      operationId: getWithdrawalReceipt
+      parameters:
+      - in: path
+        name: withdrawal_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - statements
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
           description: ''
         default:
           description: The request was refused or failed.
@@ -3019,6 +3314,33 @@ components:
       - transactions
       - unsignedContracts
       - wallet
+    IncomeSummary:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        workerName:
+          type: string
+        employerNames:
+          type: array
+          items:
+            type: string
+          description: Empty if no letter can be issued.
+        monthCount:
+          type: integer
+        totalCents:
+          type: integer
+        averageCents:
+          type: integer
+      required:
+      - averageCents
+      - employerNames
+      - monthCount
+      - totalCents
+      - workerName
     InsurancePlan:
       type: object
       description: Renders a model. Its fields are read-only, so the schema marks
@@ -3110,6 +3432,41 @@ components:
         includeOlder:
           type: boolean
           default: false
+    MonthlyEarnings:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        month:
+          type: string
+          format: date
+          description: First day of the month.
+        paidCents:
+          type: integer
+        salaryCents:
+          type: integer
+        allowanceCents:
+          type: integer
+        milestoneCents:
+          type: integer
+        leaveCents:
+          type: integer
+        adjustmentCents:
+          type: integer
+        expenseCents:
+          type: integer
+      required:
+      - adjustmentCents
+      - allowanceCents
+      - expenseCents
+      - leaveCents
+      - milestoneCents
+      - month
+      - paidCents
+      - salaryCents
     NewDependentRequest:
       type: object
       description: |-
@@ -3435,6 +3792,19 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedPayslipList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Payslip'
+        next:
+          type: string
+          nullable: true
     PaginatedTimeOffList:
       type: object
       required:
@@ -3643,6 +4013,174 @@ components:
       required:
       - methods
       - minimumCents
+    Payslip:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        employerName:
+          type: string
+          readOnly: true
+        role:
+          type: string
+          readOnly: true
+        startDate:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+          description: First paid day. Empty without a salary.
+        endDate:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        payday:
+          type: string
+          format: date
+          readOnly: true
+        paidAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        netCents:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: -9223372036854775808
+          format: int64
+          readOnly: true
+          description: The sum of its lines.
+        transactionId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+      required:
+      - employerName
+      - endDate
+      - id
+      - netCents
+      - paidAt
+      - payday
+      - role
+      - startDate
+      - title
+      - transactionId
+    PayslipDetail:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        employerName:
+          type: string
+          readOnly: true
+        role:
+          type: string
+          readOnly: true
+        startDate:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+          description: First paid day. Empty without a salary.
+        endDate:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        payday:
+          type: string
+          format: date
+          readOnly: true
+        paidAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        netCents:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: -9223372036854775808
+          format: int64
+          readOnly: true
+          description: The sum of its lines.
+        transactionId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/PayslipLine'
+          readOnly: true
+      required:
+      - employerName
+      - endDate
+      - id
+      - lines
+      - netCents
+      - paidAt
+      - payday
+      - role
+      - startDate
+      - title
+      - transactionId
+    PayslipLine:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        kind:
+          enum:
+          - salary
+          - allowance
+          - one_off_allowance
+          - milestone
+          - adjustment
+          - unpaid_leave
+          - revoked_leave
+          - expense
+          - carried_forward
+          type: string
+          x-spec-enum-id: 79757669e7330314
+          readOnly: true
+        description:
+          type: string
+          readOnly: true
+        detail:
+          type: string
+          readOnly: true
+        conversionText:
+          type: string
+          readOnly: true
+        usdCents:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: -9223372036854775808
+          format: int64
+          readOnly: true
+      required:
+      - conversionText
+      - description
+      - detail
+      - kind
+      - usdCents
     Policy:
       type: object
       description: Renders a model. Its fields are read-only, so the schema marks
@@ -3994,6 +4532,39 @@ components:
           maxLength: 64
       required:
       - idToken
+    Statement:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        openingCents:
+          type: integer
+        inflowCents:
+          type: integer
+        outflowCents:
+          type: integer
+          description: Zero or negative.
+        closingCents:
+          type: integer
+        entryCount:
+          type: integer
+      required:
+      - closingCents
+      - endDate
+      - entryCount
+      - inflowCents
+      - openingCents
+      - outflowCents
+      - startDate
     StepUp:
       type: object
       description: |-
