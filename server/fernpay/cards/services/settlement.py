@@ -21,7 +21,8 @@ from fernpay.ledger.models import (
     Transfer,
 )
 from fernpay.ledger.services import create_transactions, post_transfers, set_transaction_status
-from fernpay.notifications.services import alert_operator
+from fernpay.notifications.models import Resource
+from fernpay.notifications.services import alert_operator, announce_changes
 
 HOLD_DURATION = timedelta(days=7)
 
@@ -161,7 +162,9 @@ def _complete_transaction(spend: CardSpend) -> None:
 
 
 def _report_capture(spend: CardSpend, held_cents: int) -> None:
-    if spend.net_cents != held_cents:
+    if spend.net_cents == held_cents:
+        announce_changes(user_ids=[spend.card.user_id], resources=[Resource.WALLET])
+    else:
         notify_of_spend(
             spend,
             spend.transaction,
