@@ -1351,6 +1351,142 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /me/closing-withdrawal:
+    get:
+      operationId: getClosingEstimate
+      parameters:
+      - in: query
+        name: destinationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - privacy
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClosingEstimate'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createClosingWithdrawal
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A repeat with the same key and body returns the first response.
+        required: true
+      - in: header
+        name: X-Step-Up-Token
+        schema:
+          type: string
+        description: A token from POST /session/step-up.
+        required: true
+      tags:
+      - privacy
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClosingWithdrawalRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Withdrawal'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /me/deletion:
+    get:
+      operationId: getDeletionOverview
+      tags:
+      - privacy
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionOverview'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: requestDeletion
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A repeat with the same key and body returns the first response.
+        required: true
+      - in: header
+        name: X-Step-Up-Token
+        schema:
+          type: string
+        description: A token from POST /session/step-up.
+        required: true
+      tags:
+      - privacy
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionOverview'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: cancelDeletion
+      tags:
+      - privacy
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionOverview'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /me/email-confirmation:
     post:
       operationId: confirmEmail
@@ -1385,6 +1521,34 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /me/export:
+    get:
+      operationId: exportData
+      parameters:
+      - in: header
+        name: X-Step-Up-Token
+        schema:
+          type: string
+        description: A token from POST /session/step-up.
+        required: true
+      tags:
+      - privacy
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+          description: ''
         default:
           description: The request was refused or failed.
           content:
@@ -2535,6 +2699,46 @@ components:
       properties:
         address:
           $ref: '#/components/schemas/AddressRequest'
+    ClosingEstimate:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        sourceCents:
+          type: integer
+        rate:
+          type: string
+          format: decimal
+          description: Units of the target currency per US dollar.
+        targetCurrency:
+          type: string
+        targetAmount:
+          type: string
+        expectedOn:
+          type: string
+          format: date
+      required:
+      - expectedOn
+      - rate
+      - sourceCents
+      - targetAmount
+      - targetCurrency
+    ClosingWithdrawalRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        destinationId:
+          type: string
+          format: uuid
+      required:
+      - destinationId
     Contract:
       type: object
       description: Renders a model. Its fields are read-only, so the schema marks
@@ -2774,6 +2978,70 @@ components:
       - digits
       - isStablecoin
       - name
+    DeletionBlocker:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        code:
+          enum:
+          - balance
+          - small_balance
+          - pending_withdrawal
+          - pending_card_spend
+          type: string
+          x-spec-enum-id: 8f85534c16b85ff8
+        amountCents:
+          type: integer
+        reason:
+          type: string
+      required:
+      - amountCents
+      - code
+      - reason
+    DeletionOverview:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        deletionStatus:
+          enum:
+          - none
+          - requested
+          - processing
+          - done
+          type: string
+          x-spec-enum-id: d59dd20a017a3435
+        dueAt:
+          type: string
+          format: date-time
+          nullable: true
+        blockers:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeletionBlocker'
+        openContracts:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpenContract'
+        insurancePlanName:
+          type: string
+          nullable: true
+        unpaidExpenseCount:
+          type: integer
+      required:
+      - blockers
+      - deletionStatus
+      - dueAt
+      - insurancePlanName
+      - openContracts
+      - unpaidExpenseCount
     Dependent:
       type: object
       description: Renders a model. Its fields are read-only, so the schema marks
@@ -3766,6 +4034,26 @@ components:
           type: boolean
       required:
       - category
+    OpenContract:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        role:
+          type: string
+          readOnly: true
+          maxLength: 200
+        employerName:
+          type: string
+          readOnly: true
+      required:
+      - employerName
+      - id
+      - role
     PaginatedExpenseList:
       type: object
       required:

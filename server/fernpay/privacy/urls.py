@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from fernpay.privacy.views import ClosingWithdrawalView, DataExportView, DeletionView
+
+urlpatterns = [
+    path("me/deletion", DeletionView.as_view()),
+    path("me/closing-withdrawal", ClosingWithdrawalView.as_view()),
+    path("me/export", DataExportView.as_view()),
+]
