@@ -1,0 +1,3 @@
+import type { PdfViewerService } from '@/services/pdfViewer';
+
+export const browserPdfViewerService: PdfViewerService = {};

@@ -1,0 +1,70 @@
+import '@/i18n';
+
+import * as SplashScreen from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { QueryProvider } from '@/api/QueryProvider';
+import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { ToastHost } from '@/components/ui/ToastHost';
+import type { AppConfig } from '@/config';
+import { useStartup } from '@/hooks/useStartup';
+import { AppearanceListener } from '@/listeners/AppearanceListener';
+import { ConnectivityListener } from '@/listeners/ConnectivityListener';
+import { LiveUpdateListener } from '@/listeners/LiveUpdateListener';
+import { OutboxListener } from '@/listeners/OutboxListener';
+import { ProfileListener } from '@/listeners/ProfileListener';
+import { PushListener } from '@/listeners/PushListener';
+import { SessionStorageListener } from '@/listeners/SessionStorageListener';
+import { AppNavigation } from '@/navigation/AppNavigation';
+import { type Services, ServicesContext } from '@/services';
+import { useAuthStore } from '@/store/auth.store';
+
+void SplashScreen.preventAutoHideAsync();
+
+interface AppProps {
+  config: AppConfig;
+  services: Services;
+}
+
+export function App({ config, services }: AppProps): ReactNode {
+  const isReady = useStartup(config, services);
+  const userId = useAuthStore((state) => state.session?.userId);
+  if (!isReady) {
+    return null;
+  }
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <AppearanceListener />
+            <ConnectivityListener />
+            <SessionStorageListener />
+            <ErrorBoundary>
+              {/* The key gives each user a new query cache and navigation state. */}
+              <QueryProvider key={userId} userId={userId}>
+                <AppNavigation />
+                {userId && <SignedInListeners />}
+              </QueryProvider>
+            </ErrorBoundary>
+            <ToastHost />
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}
+
+function SignedInListeners(): ReactNode {
+  return (
+    <>
+      <ProfileListener />
+      <OutboxListener />
+      <LiveUpdateListener />
+      <PushListener />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { spacing } from '@/theme/metrics';
+
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+import { Stack } from './Stack';
+import { Surface } from './Surface';
+import { Typography } from './Typography';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
+  return (
+    <Surface gap="sm">
+      <Stack gap="sm" align="center" style={{ padding: spacing.sm }}>
+        <IconCircle name={icon} size={56} />
+        <Typography role="heading" variant="heading" align="center">
+          {title}
+        </Typography>
+        <Typography color="textSecondary" align="center">
+          {message}
+        </Typography>
+      </Stack>
+      {action && <Button {...action} />}
+    </Surface>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Tone } from '@/theme/colors';
+import { sizes, spacing } from '@/theme/metrics';
+
+import { Icon, type IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+import { Row, Stack } from './Stack';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  iconTone?: Tone;
+  /** Shown in place of an icon, such as an Avatar. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({ title, subtitle, icon, iconTone, leading, trailing, hasChevron, onPress }: ListRowProps): ReactNode {
+  const content = (
+    <Row style={styles.row}>
+      {icon ? <IconCircle name={icon} tone={iconTone} /> : leading}
+      <Stack fill gap="none">
+        <Typography variant="bodyStrong" numberOfLines={2}>
+          {title}
+        </Typography>
+        {subtitle ? (
+          <Typography variant="caption" color="textSecondary" numberOfLines={3}>
+            {subtitle}
+          </Typography>
+        ) : null}
+      </Stack>
+      {trailing ? (
+        <Stack gap="none" align="flex-end" style={styles.trailing}>
+          {trailing}
+        </Stack>
+      ) : null}
+      {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+    </Row>
+  );
+  return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.row, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  trailing: { maxWidth: '50%' },
+});

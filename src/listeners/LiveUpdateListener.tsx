@@ -1,0 +1,3 @@
+export function LiveUpdateListener(): null {
+  return null;
+}

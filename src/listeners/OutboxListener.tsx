@@ -1,0 +1,3 @@
+export function OutboxListener(): null {
+  return null;
+}

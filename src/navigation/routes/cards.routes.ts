@@ -1,0 +1,3 @@
+export const cardsScreens = {};
+
+export const cardsTab = {};

@@ -1,0 +1,3 @@
+export const expensesScreens = {};
+
+export const expensesTab = {};

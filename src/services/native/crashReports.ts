@@ -1,0 +1,3 @@
+import type { CrashReportService } from '@/services/crashReports';
+
+export const nativeCrashReportService: CrashReportService = {};

@@ -1,0 +1,3 @@
+import type { FileService } from '@/services/files';
+
+export const nativeFileService: FileService = {};

@@ -1,0 +1,3 @@
+import type { ScreenCaptureService } from '@/services/screenCapture';
+
+export const nativeScreenCaptureService: ScreenCaptureService = {};

@@ -1,0 +1,5 @@
+import type { CrashReportService } from '@/services/crashReports';
+
+export function createFakeCrashReportService(): CrashReportService {
+  return {};
+}

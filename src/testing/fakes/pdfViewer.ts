@@ -1,0 +1,5 @@
+import type { PdfViewerService } from '@/services/pdfViewer';
+
+export function createFakePdfViewerService(): PdfViewerService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ScreenCaptureService } from '@/services/screenCapture';
+
+export function createFakeScreenCaptureService(): ScreenCaptureService {
+  return {};
+}
