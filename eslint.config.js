@@ -31,6 +31,7 @@ module.exports = defineConfig([
       'no-nested-ternary': 'error',
     },
   },
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: ['**/*.test.*', 'e2e/**'],

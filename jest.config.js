@@ -19,7 +19,10 @@ function createProject(platform, testMatch) {
     roots: ['<rootDir>/src'],
     testMatch,
     clearMocks: true,
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/testing/mockNativeModules.ts'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/src/testing/mockNativeModules.ts',
+    ],
     setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
     testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
     transform: { '\\.mjs$': 'babel-jest' },

@@ -3,6 +3,7 @@
 import argparse
 import os
 import shutil
+import signal
 import subprocess
 import sys
 from contextlib import ExitStack, suppress
@@ -35,6 +36,7 @@ def run_processes(*, use_reloader: bool) -> None:
     host = "0.0.0.0" if settings.LISTEN_ON_LAN else "127.0.0.1"  # noqa: S104
     server_command = [sys.executable, "manage.py", "runserver", f"{host}:{settings.SERVER_PORT}"]
     worker_command = [sys.executable, "-m", "celery", "--app=config", "--quiet", "worker"]
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
     with ExitStack() as stack, suppress(KeyboardInterrupt):
         if settings.REDIS_URL:
             stack.callback(subprocess.Popen([*worker_command, "--pool=solo"]).terminate)
@@ -47,9 +49,12 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--replace-database", action="store_true", help="start from a new seed")
     parser.add_argument("--no-reload", action="store_true", help="do not watch the source files")
+    parser.add_argument("--quiet", action="store_true", help="log errors only")
     arguments = parser.parse_args()
 
     os.environ["DJANGO_SETTINGS_MODULE"] = "dev.settings"
+    if arguments.quiet:
+        os.environ["LOG_LEVEL"] = "ERROR"
     django.setup()
     prepare_database(replace=arguments.replace_database)
     run_processes(use_reloader=not arguments.no_reload)

@@ -47,8 +47,25 @@ CHANNEL_LAYERS: dict[str, Any] = {"default": {"BACKEND": "channels.layers.InMemo
 if REDIS_URL:
     CHANNEL_LAYERS["default"] = {
         "BACKEND": "channels_redis.core.RedisChannelLayer",
-        "CONFIG": {"hosts": [REDIS_URL], "prefix": DATABASE_NAME},
+        "CONFIG": {
+            "hosts": [REDIS_URL],
+            "prefix": DATABASE_NAME,
+            "capacity": base.CHANNEL_CAPACITY,
+        },
     }
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "handlers": {
+        "console": {
+            "class": "logging.StreamHandler",
+            "level": env.str("LOG_LEVEL", default="INFO"),
+        },
+    },
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    "loggers": {"django": {"handlers": [], "level": "INFO"}},
+}
 
 EMAIL_BACKEND = "dev.mail.MaildirBackend"
 DEFAULT_FROM_EMAIL = "Fernpay <hello@fernpay.example>"
@@ -57,6 +74,7 @@ SUPPORT_EMAIL = "support@fernpay.example"
 
 GOOGLE_CLIENT_IDS = ["fernpay-development"]
 GOOGLE_TRANSPORT_FACTORY = "dev.google.get_fake_transport"
+EXPO_HTTP_SESSION_FACTORY = "dev.push.create_fake_session"
 
 CARD_BIN = "499999"
 CARD_NETWORK_SECRETS = ["development-only-card-network-secret"]

@@ -10,7 +10,10 @@ export class ApiError extends Error {
   /** The HTTP status, or null if the request got no response or was never sent. */
   readonly status: number | null;
 
-  constructor(body: Pick<ErrorBody, 'code' | 'reason'> & Partial<ErrorBody>, status: number | null = null) {
+  constructor(
+    body: Pick<ErrorBody, 'code' | 'reason'> & Partial<ErrorBody>,
+    status: number | null = null,
+  ) {
     super(`Request failed with code ${body.code} and status ${status}`);
     this.name = 'ApiError';
     this.code = body.code;

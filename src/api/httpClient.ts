@@ -11,7 +11,10 @@ const REQUEST_TIMEOUT_MS = 20_000;
 const RETRY_COUNT = 3;
 const RETRY_DELAY_FACTOR_MS = 150;
 
-export interface RequestOptions extends Pick<AxiosRequestConfig, 'signal' | 'timeout' | 'onDownloadProgress' | 'responseType'> {
+export interface RequestOptions extends Pick<
+  AxiosRequestConfig,
+  'signal' | 'timeout' | 'onDownloadProgress' | 'responseType'
+> {
   idempotencyKey?: string;
   stepUpToken?: string;
 }
@@ -22,7 +25,8 @@ const client = axios.create({ timeout: REQUEST_TIMEOUT_MS });
 axiosRetry(client, {
   retries: RETRY_COUNT,
   shouldResetTimeout: true,
-  retryCondition: (error) => error.code !== 'ERR_CANCELED' && (error.response?.status ?? 500) >= 500,
+  retryCondition: (error) =>
+    error.code !== 'ERR_CANCELED' && (error.response?.status ?? 500) >= 500,
   retryDelay: (retryCount, error) => exponentialDelay(retryCount, error, RETRY_DELAY_FACTOR_MS),
 });
 
@@ -69,5 +73,8 @@ function toApiError(error: unknown): ApiError {
   if (response?.data?.code && response.status < 500) {
     return new ApiError(response.data, response.status);
   }
-  return new ApiError({ code: UNREACHABLE_CODE, reason: t('errors.unreachable') }, response?.status);
+  return new ApiError(
+    { code: UNREACHABLE_CODE, reason: t('errors.unreachable') },
+    response?.status,
+  );
 }

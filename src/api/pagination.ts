@@ -21,7 +21,10 @@ interface PagedQueryOptions<Item> {
   gcTime?: number;
 }
 
-export function usePagedQuery<Item>({ fetchPage, ...options }: PagedQueryOptions<Item>): PagedQuery<Item> {
+export function usePagedQuery<Item>({
+  fetchPage,
+  ...options
+}: PagedQueryOptions<Item>): PagedQuery<Item> {
   return useInfiniteQuery({
     ...options,
     initialPageParam: undefined as string | undefined,

@@ -64,7 +64,13 @@ function toStoredQuery(query: PersistedQuery): PersistedQuery {
     : data;
   return {
     ...query,
-    state: { ...query.state, data: storedData, status: 'success', error: null, fetchFailureReason: null },
+    state: {
+      ...query.state,
+      data: storedData,
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+    },
   };
 }
 

@@ -14,7 +14,10 @@ export type Resource =
   | 'payslips'
   | 'notifications';
 
-export function invalidateResources(queryClient: QueryClient, resources: readonly Resource[]): void {
+export function invalidateResources(
+  queryClient: QueryClient,
+  resources: readonly Resource[],
+): void {
   for (const resource of resources) {
     void queryClient.invalidateQueries({ queryKey: [resource] });
   }

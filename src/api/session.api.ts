@@ -66,6 +66,9 @@ export function useUpdateProfile(): ApiMutation<User, PatchedProfileRequest> {
     request: updateProfile,
     invalidates: ['session'],
     onSuccess: (user) =>
-      queryClient.setQueryData<Session>(SESSION_QUERY_KEY, (session) => session && { ...session, user }),
+      queryClient.setQueryData<Session>(
+        SESSION_QUERY_KEY,
+        (session) => session && { ...session, user },
+      ),
   });
 }

@@ -17,7 +17,10 @@ export function useStepUp(): (prompt: string) => Promise<string> {
       throw new CancellationError();
     }
     if (result !== 'confirmed') {
-      throw new ApiError({ code: 'device_authentication', reason: t(`deviceAuthentication.${result}`) });
+      throw new ApiError({
+        code: 'device_authentication',
+        reason: t(`deviceAuthentication.${result}`),
+      });
     }
     const deviceSecret = (await secureStorage.getItem(DEVICE_SECRET_KEY)) ?? '';
     const { stepUpToken } = await createStepUpToken({ deviceSecret });

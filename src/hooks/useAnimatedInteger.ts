@@ -14,7 +14,9 @@ export function useAnimatedInteger(target: number): number {
     if (isMotionReduced) {
       return;
     }
-    const listenerId = animatedValue.addListener(({ value }) => setDisplayedValue(Math.round(value)));
+    const listenerId = animatedValue.addListener(({ value }) =>
+      setDisplayedValue(Math.round(value)),
+    );
     const animation = Animated.timing(animatedValue, {
       toValue: target,
       duration: COUNT_DURATION_MS,

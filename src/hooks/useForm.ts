@@ -18,8 +18,10 @@ export interface Form<Values extends FormikValues> extends ReturnType<typeof use
   submitError: unknown;
 }
 
-interface FormOptions<Values>
-  extends Pick<FormikConfig<Values>, 'initialValues' | 'validationSchema' | 'validate'> {
+interface FormOptions<Values> extends Pick<
+  FormikConfig<Values>,
+  'initialValues' | 'validationSchema' | 'validate'
+> {
   onSubmit: (values: Values) => unknown;
 }
 

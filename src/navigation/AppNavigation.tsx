@@ -19,7 +19,11 @@ export function AppNavigation(): ReactNode {
   return (
     <>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <Navigation ref={navigationRef} linking={LINKING} theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }} />
+      <Navigation
+        ref={navigationRef}
+        linking={LINKING}
+        theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}
+      />
     </>
   );
 }

@@ -15,15 +15,28 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
+    >
       {state.routes.map((route, index) => {
         const name = route.name as keyof typeof TAB_ICONS;
         const isSelected = index === state.index;
         const color = isSelected ? 'link' : 'textSecondary';
         return (
-          <Touchable key={route.key} role="tab" aria-selected={isSelected} onPress={() => navigation.navigate(name)} style={styles.tab}>
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
-              <Icon name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} size={22} color={color} />
+              <Icon
+                name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+                size={22}
+                color={color}
+              />
             </View>
             <Typography variant="chip" color={color} maxFontSizeMultiplier={1.3}>
               {t(`tabs.${name}`)}
@@ -36,8 +49,19 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  bar: { flexDirection: 'row', paddingTop: spacing.sm, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  bar: {
+    flexDirection: 'row',
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   tab: { flex: 1, alignItems: 'center', gap: 2 },
-  pill: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.surface },
+  pill: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
   selectedPill: { backgroundColor: colors.surfaceVariant },
 }));

@@ -5,7 +5,11 @@ import type { TextStyle } from 'react-native';
 
 export const fontSources = { Inter_400Regular, Inter_600SemiBold, Poppins_600SemiBold };
 
-function defineStyle(fontFamily: keyof typeof fontSources, fontSize: number, lineHeight: number): TextStyle {
+function defineStyle(
+  fontFamily: keyof typeof fontSources,
+  fontSize: number,
+  lineHeight: number,
+): TextStyle {
   return { fontFamily, fontSize, lineHeight };
 }
 

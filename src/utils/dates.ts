@@ -12,7 +12,8 @@ const dateFormats = new Map<string, Intl.DateTimeFormat>();
 export function formatDateParts(date: string, options: Intl.DateTimeFormatOptions): string {
   const key = JSON.stringify(options);
   const dateFormat =
-    dateFormats.get(key) ?? new Intl.DateTimeFormat(getLocaleTag(), { ...options, timeZone: 'UTC' });
+    dateFormats.get(key) ??
+    new Intl.DateTimeFormat(getLocaleTag(), { ...options, timeZone: 'UTC' });
   dateFormats.set(key, dateFormat);
   // A cached format would keep a previous time zone, so the local time is passed to it as UTC.
   return dateFormat.format(moment(date).utc(true).toDate());

@@ -6,8 +6,7 @@ import { getGroupSeparator } from './locale';
 import { formatAmount, toAmountInput } from './money';
 
 export type ParsedAmount =
-  | { amountMinor: number; error?: undefined }
-  | { amountMinor?: undefined; error: string };
+  { amountMinor: number; error?: undefined } | { amountMinor?: undefined; error: string };
 
 const MAX_AMOUNT_MINOR = 1e14;
 // Groups of three digits, or the Indian grouping with groups of two before the last.
@@ -31,11 +30,16 @@ export function parseAmount(
 
   const [integer, fraction] = splitNumber(number, digits);
   if (!/^\d+$/.test(integer + fraction)) {
-    return { error: t('amount.invalid', { example: digits === 0 ? '1200' : toAmountInput('12.40') }) };
+    return {
+      error: t('amount.invalid', { example: digits === 0 ? '1200' : toAmountInput('12.40') }),
+    };
   }
   if (/[1-9]/.test(fraction.slice(digits))) {
     return {
-      error: digits === 0 ? t('amount.noDecimals', { code }) : t('amount.tooManyDecimals', { code, digits }),
+      error:
+        digits === 0
+          ? t('amount.noDecimals', { code })
+          : t('amount.tooManyDecimals', { code, digits }),
     };
   }
 
@@ -87,5 +91,8 @@ function splitNumber(number: string, digits: number): [string, string] {
   const hasFraction =
     separator && !head.includes(separator) && !(digits < 3 && GROUPED_INTEGER.test(number));
   const integer = hasFraction ? head : number;
-  return [GROUPED_INTEGER.test(integer) ? integer.replace(/\D/g, '') : integer, hasFraction ? tail : ''];
+  return [
+    GROUPED_INTEGER.test(integer) ? integer.replace(/\D/g, '') : integer,
+    hasFraction ? tail : '',
+  ];
 }

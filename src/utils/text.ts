@@ -14,5 +14,8 @@ export function splitWords(text: string): string[] {
 export function getInitials(name: string): string {
   const words = splitWords(name);
   const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;
-  return outerWords.map((word = '') => Array.from(word)[0]).join('').toUpperCase();
+  return outerWords
+    .map((word = '') => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
 }

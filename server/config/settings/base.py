@@ -111,6 +111,9 @@ CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {"socket_connect_timeout": 1, "max_retries": 0}
 
+# All sockets of a process share one queue, which a payroll run fills in a burst.
+CHANNEL_CAPACITY = 10_000
+
 EMAIL_TIMEOUT = 10
 
 # Dotted path of a function that returns the HTTP transport for Google's certificates.
@@ -120,6 +123,8 @@ FX_RATE_MAX_AGE = timedelta(hours=24)
 
 EXPO_PUSH_API_URL = "https://exp.host/--/api/v2/push"
 EXPO_ACCESS_TOKEN = ""
+# Dotted path of a function that returns the HTTP session for Expo's push API.
+EXPO_HTTP_SESSION_FACTORY = "requests.Session"
 
 # Provider name ("paypal" or "wise") by destination type. Other types use the operator queue.
 PAYOUT_PROVIDERS: dict[str, str] = {}

@@ -11,10 +11,10 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from dev.accounts import EMPLOYER_NAME, WORKER_ACCOUNTS, WorkerAccount, register_worker
+from dev.accounts import WORKER_ACCOUNTS, WorkerAccount, register_worker
 from fernpay.contracts.models import ContractType, Employer, PayFrequency
 from fernpay.contracts.services.contracts import ContractTerms, create_contract
-from fernpay.contracts.services.employers import record_deposit
+from fernpay.contracts.services.employers import add_employer_admin, create_employer, record_deposit
 from fernpay.core.serializer_fields import CountryField, TimeZoneField
 from fernpay.core.serializers import CamelCaseSerializer, validate_input
 from fernpay.ledger.models import Transaction, TransactionStatus, TransactionType, Transfer
@@ -22,6 +22,7 @@ from fernpay.ledger.services import create_transactions, post_transfers
 from fernpay.users.models import User
 
 MONTHLY_SALARY_CENTS = 200_000
+PAY_ANCHOR_DATE = date(2027, 1, 4)
 
 
 class DevAPIView(APIView):
@@ -48,15 +49,21 @@ class WorkersView(DevAPIView):
     @transaction.atomic
     def post(self, request: Request) -> Response:
         values = validate_input(NewWorkerSerializer, request.data)
-        email = f"worker-{uuid.uuid4().hex[:10]}@example.com"
+        suffix = uuid.uuid4().hex[:8]
+        email = f"worker-{suffix}@example.com"
         account = WorkerAccount(email, values["full_name"], values["country"], values["time_zone"])
         user = register_worker(account)
-        employer = Employer.objects.get(name=EMPLOYER_NAME)
+        # With an employer of their own, a payroll run for one test worker pays no other.
+        employer = create_employer(name=f"Acme {suffix}", pay_anchor_date=PAY_ANCHOR_DATE)
+        admin = add_employer_admin(
+            employer=employer, email=f"admin-{suffix}@example.com", full_name="Jordan Lee"
+        )
         if values["has_contract"]:
             hire_worker(user, employer, values["annual_days"])
         if values["balance_cents"]:
             post_opening_balance(user, employer, values["balance_cents"])
-        return Response(describe_account(account), status=201)
+        employment = {"employerName": employer.name, "adminEmail": admin.email}
+        return Response(describe_account(account) | employment, status=201)
 
 
 def describe_account(account: WorkerAccount) -> dict[str, str]:

@@ -10,7 +10,9 @@ import type { FieldBinding } from '@/hooks/useForm';
 
 import { CountryField } from './CountryField';
 
-export function createEmptyAddress(country: string): Record<'line1' | 'line2' | 'city' | 'region' | 'postalCode' | 'country', string> {
+export function createEmptyAddress(
+  country: string,
+): Record<'line1' | 'line2' | 'city' | 'region' | 'postalCode' | 'country', string> {
   return { line1: '', line2: '', city: '', region: '', postalCode: '', country };
 }
 
@@ -39,11 +41,31 @@ export function AddressFields({ path, bindField }: AddressFieldsProps): ReactNod
   return (
     <>
       <CountryField label={t('address.country')} {...countryField} />
-      <TextField label={t('address.line1')} autoComplete="address-line1" maxLength={120} {...bindField(`${path}.line1`)} />
-      <TextField label={t('address.line2')} autoComplete="address-line2" maxLength={120} {...bindField(`${path}.line2`)} />
-      <TextField label={t('address.city')} textContentType="addressCity" maxLength={80} {...bindField(`${path}.city`)} />
+      <TextField
+        label={t('address.line1')}
+        autoComplete="address-line1"
+        maxLength={120}
+        {...bindField(`${path}.line1`)}
+      />
+      <TextField
+        label={t('address.line2')}
+        autoComplete="address-line2"
+        maxLength={120}
+        {...bindField(`${path}.line2`)}
+      />
+      <TextField
+        label={t('address.city')}
+        textContentType="addressCity"
+        maxLength={80}
+        {...bindField(`${path}.city`)}
+      />
       {country?.region && (
-        <TextField label={getLabel(country.region)} textContentType="addressState" maxLength={80} {...bindField(`${path}.region`)} />
+        <TextField
+          label={getLabel(country.region)}
+          textContentType="addressState"
+          maxLength={80}
+          {...bindField(`${path}.region`)}
+        />
       )}
       {country?.postalCode && (
         <TextField

@@ -9,7 +9,12 @@ import { sizes } from '@/theme/metrics';
 export function CountryField(selectProps: Omit<SelectFieldProps, 'options'>): ReactNode {
   const countries = useCountries();
   if (!countries.data) {
-    return <QueryStatus query={countries} skeleton={<SkeletonBlock height={sizes.input} radius="input" />} />;
+    return (
+      <QueryStatus
+        query={countries}
+        skeleton={<SkeletonBlock height={sizes.input} radius="input" />}
+      />
+    );
   }
   const options = countries.data.map(({ code, name }) => ({ value: code, label: name }));
   return <SelectField {...selectProps} options={options} />;

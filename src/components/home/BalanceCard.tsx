@@ -14,27 +14,43 @@ import { createThemedStyles } from '@/theme/useColors';
 import { formatShortDate } from '@/utils/dates';
 import { formatCents, HIDDEN_AMOUNT } from '@/utils/money';
 
-export function BalanceCard({ wallet, nextPayday }: Pick<Home, 'wallet' | 'nextPayday'>): ReactNode {
+export function BalanceCard({
+  wallet,
+  nextPayday,
+}: Pick<Home, 'wallet' | 'nextPayday'>): ReactNode {
   const { t } = useTranslation('activity');
   const styles = useStyles();
   const isHidden = usePreferencesStore((state) => state.isBalanceHidden);
   const displayedCents = useAnimatedInteger(wallet.availableCents);
   const [dollars, cents] = formatCents(displayedCents).split(/(?=[.,]\d{2}\D*$)/);
   const details = [
-    wallet.pendingCents > 0 && t('home.pending', { amount: isHidden ? HIDDEN_AMOUNT : formatCents(wallet.pendingCents) }),
+    wallet.pendingCents > 0 &&
+      t('home.pending', { amount: isHidden ? HIDDEN_AMOUNT : formatCents(wallet.pendingCents) }),
     nextPayday && t('home.nextPay', { date: formatShortDate(nextPayday) }),
   ];
 
   return (
     <View style={styles.card}>
       <FernWatermark size={210} right={-50} top={-24} />
-      <Touchable aria-label={t(isHidden ? 'home.showBalance' : 'home.hideBalance')} onPress={toggleBalanceVisibility} style={styles.toggle}>
+      <Touchable
+        aria-label={t(isHidden ? 'home.showBalance' : 'home.hideBalance')}
+        onPress={toggleBalanceVisibility}
+        style={styles.toggle}
+      >
         <Typography variant="caption" color="onBrandSecondary">
           {t('home.availableBalance')}
         </Typography>
-        <Icon name={isHidden ? 'eye-off-outline' : 'eye-outline'} size={18} color="onBrandSecondary" />
+        <Icon
+          name={isHidden ? 'eye-off-outline' : 'eye-outline'}
+          size={18}
+          color="onBrandSecondary"
+        />
       </Touchable>
-      <View accessible role="group" aria-label={`${t('home.availableBalance')}: ${isHidden ? t('home.hidden') : formatCents(wallet.availableCents)}`}>
+      <View
+        accessible
+        role="group"
+        aria-label={`${t('home.availableBalance')}: ${isHidden ? t('home.hidden') : formatCents(wallet.availableCents)}`}
+      >
         <Typography variant="amountLarge" color="onBrand" numberOfLines={1} adjustsFontSizeToFit>
           {isHidden ? HIDDEN_AMOUNT : dollars}
           {!isHidden && (
@@ -59,6 +75,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.featureCard,
     backgroundColor: colors.brand,
   },
-  toggle: { alignSelf: 'flex-start', flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: -spacing.sm, zIndex: 1 },
+  toggle: {
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginBottom: -spacing.sm,
+    zIndex: 1,
+  },
   details: { marginTop: spacing.md },
 }));

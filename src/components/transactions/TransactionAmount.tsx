@@ -16,13 +16,22 @@ export function TransactionAmount({ transaction, variant }: TransactionAmountPro
   const { amountCents } = transaction;
   if (isVoided(transaction)) {
     return (
-      <Typography variant={variant} color="textSecondary" style={{ textDecorationLine: 'line-through' }}>
+      <Typography
+        variant={variant}
+        color="textSecondary"
+        style={{ textDecorationLine: 'line-through' }}
+      >
         {formatCents(Math.abs(amountCents))}
       </Typography>
     );
   }
   return (
-    <Typography variant={variant} color={amountCents > 0 ? 'success' : 'text'} numberOfLines={1} adjustsFontSizeToFit>
+    <Typography
+      variant={variant}
+      color={amountCents > 0 ? 'success' : 'text'}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+    >
       {formatSignedCents(amountCents)}
     </Typography>
   );

@@ -18,20 +18,28 @@ interface TransactionRowProps {
   isAmountHidden?: boolean;
 }
 
-export function TransactionRow({ transaction, formatDate = formatRelativeDay, isAmountHidden }: TransactionRowProps): ReactNode {
+export function TransactionRow({
+  transaction,
+  formatDate = formatRelativeDay,
+  isAmountHidden,
+}: TransactionRowProps): ReactNode {
   const { t } = useTranslation('activity');
   const navigation = useNavigation();
-  const { id, type, status, counterparty, foreignAmount, foreignCurrency, failureReason } = transaction;
+  const { id, type, status, counterparty, foreignAmount, foreignCurrency, failureReason } =
+    transaction;
   const isWithdrawal = type === 'withdrawal';
   const hasForeignAmount = foreignAmount && foreignCurrency !== USD.code && !isWithdrawal;
   const details = [
     formatDate(transaction.createdAt),
-    failureReason || (hasForeignAmount && !isAmountHidden && formatAmount(foreignAmount, foreignCurrency)),
+    failureReason ||
+      (hasForeignAmount && !isAmountHidden && formatAmount(foreignAmount, foreignCurrency)),
   ];
   return (
     <ListRow
       icon={TRANSACTION_ICONS[type]}
-      title={isWithdrawal && foreignCurrency ? `${counterparty} · ${foreignCurrency}` : counterparty}
+      title={
+        isWithdrawal && foreignCurrency ? `${counterparty} · ${foreignCurrency}` : counterparty
+      }
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={
         <>
@@ -43,7 +51,9 @@ export function TransactionRow({ transaction, formatDate = formatRelativeDay, is
           <StatusChip label={t(`statuses.${status}`)} tone={STATUS_TONES[status]} />
         </>
       }
-      onPress={() => navigation.dispatch(StackActions.push('TransactionDetail', { transactionId: id }))}
+      onPress={() =>
+        navigation.dispatch(StackActions.push('TransactionDetail', { transactionId: id }))
+      }
     />
   );
 }

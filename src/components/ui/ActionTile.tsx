@@ -21,7 +21,12 @@ export function ActionTile({ icon, label, onPress, isDisabled }: ActionTileProps
   return (
     <Touchable disabled={isDisabled} onPress={() => onPress()} style={styles.tile}>
       <IconCircle name={icon} tone={isDisabled ? 'neutral' : undefined} />
-      <Typography variant="captionStrong" color={isDisabled ? 'textSecondary' : 'text'} align="center" maxFontSizeMultiplier={1.3}>
+      <Typography
+        variant="captionStrong"
+        color={isDisabled ? 'textSecondary' : 'text'}
+        align="center"
+        maxFontSizeMultiplier={1.3}
+      >
         {label}
       </Typography>
     </Touchable>

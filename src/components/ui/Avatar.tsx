@@ -13,7 +13,11 @@ interface AvatarProps {
   size?: number;
 }
 
-export function Avatar({ name, kind = 'person', size = sizes.touchTarget }: AvatarProps): ReactNode {
+export function Avatar({
+  name,
+  kind = 'person',
+  size = sizes.touchTarget,
+}: AvatarProps): ReactNode {
   const colors = useColors();
   const tone = kind === 'person' ? 'success' : 'info';
   const shape = {
@@ -24,7 +28,11 @@ export function Avatar({ name, kind = 'person', size = sizes.touchTarget }: Avat
   };
   return (
     <Stack aria-hidden align="center" justify="center" style={shape}>
-      <Typography variant={size > sizes.button ? 'amount' : 'bodyStrong'} color={tone} allowFontScaling={false}>
+      <Typography
+        variant={size > sizes.button ? 'amount' : 'bodyStrong'}
+        color={tone}
+        allowFontScaling={false}
+      >
         {getInitials(name)}
       </Typography>
     </Stack>

@@ -11,7 +11,10 @@ import { Typography } from './Typography';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger';
 
-const APPEARANCES: Record<ButtonVariant | 'disabled', Record<'background' | 'border' | 'content', ColorName>> = {
+const APPEARANCES: Record<
+  ButtonVariant | 'disabled',
+  Record<'background' | 'border' | 'content', ColorName>
+> = {
   primary: { background: 'primary', border: 'primary', content: 'onPrimary' },
   secondary: { background: 'surfaceVariant', border: 'border', content: 'link' },
   danger: { background: 'dangerBackground', border: 'dangerBackground', content: 'danger' },
@@ -28,9 +31,17 @@ export interface ButtonProps {
   isLoading?: boolean;
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, isDisabled = false, isLoading = false }: ButtonProps): ReactNode {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isDisabled = false,
+  isLoading = false,
+}: ButtonProps): ReactNode {
   const colors = useColors();
-  const { background, border, content } = APPEARANCES[isDisabled && !isLoading ? 'disabled' : variant];
+  const { background, border, content } =
+    APPEARANCES[isDisabled && !isLoading ? 'disabled' : variant];
   return (
     <Touchable
       aria-label={label}

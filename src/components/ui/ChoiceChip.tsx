@@ -14,11 +14,20 @@ interface ChoiceChipProps {
   trailingIcon?: IconName;
 }
 
-export function ChoiceChip({ label, onPress, isSelected = false, trailingIcon }: ChoiceChipProps): ReactNode {
+export function ChoiceChip({
+  label,
+  onPress,
+  isSelected = false,
+  trailingIcon,
+}: ChoiceChipProps): ReactNode {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'link';
   return (
-    <Touchable accessibilityState={{ selected: isSelected }} onPress={() => onPress()} style={[styles.chip, isSelected && styles.selected]}>
+    <Touchable
+      accessibilityState={{ selected: isSelected }}
+      onPress={() => onPress()}
+      style={[styles.chip, isSelected && styles.selected]}
+    >
       <Typography variant="captionStrong" color={color}>
         {label}
       </Typography>

@@ -18,9 +18,22 @@ interface ConfirmationSheetProps extends Omit<SheetProps, 'isFullHeight'> {
   mutation?: { isPending: boolean; error: unknown };
 }
 
-export function ConfirmationSheet({ message, confirmLabel, cancelLabel, isDestructive, onConfirm, mutation, children, ...sheetProps }: ConfirmationSheetProps): ReactNode {
+export function ConfirmationSheet({
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onConfirm,
+  mutation,
+  children,
+  ...sheetProps
+}: ConfirmationSheetProps): ReactNode {
   const { t } = useTranslation();
-  const confirmProps = { label: confirmLabel, variant: isDestructive ? 'danger' : 'primary', onPress: onConfirm } as const;
+  const confirmProps = {
+    label: confirmLabel,
+    variant: isDestructive ? 'danger' : 'primary',
+    onPress: onConfirm,
+  } as const;
   return (
     <Sheet {...sheetProps}>
       <Typography color="textSecondary">{message}</Typography>
@@ -31,7 +44,11 @@ export function ConfirmationSheet({ message, confirmLabel, cancelLabel, isDestru
         ) : (
           <Button {...confirmProps} />
         )}
-        <Button variant="secondary" label={cancelLabel ?? t('cancel')} onPress={sheetProps.onClose} />
+        <Button
+          variant="secondary"
+          label={cancelLabel ?? t('cancel')}
+          onPress={sheetProps.onClose}
+        />
       </Stack>
     </Sheet>
   );

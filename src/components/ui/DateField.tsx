@@ -13,12 +13,26 @@ interface DateFieldProps extends FieldProps, FieldBinding {
   maximumDate?: string;
 }
 
-export function DateField({ value, onChange, minimumDate, maximumDate, label, error, hint, isHighlighted }: DateFieldProps): ReactNode {
+export function DateField({
+  value,
+  onChange,
+  minimumDate,
+  maximumDate,
+  label,
+  error,
+  hint,
+  isHighlighted,
+}: DateFieldProps): ReactNode {
   const { datePicker } = useServices();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <PickerField {...{ label, error, hint, isHighlighted }} icon="calendar-outline" text={value && formatLongDate(value)} onPress={() => setIsOpen(true)} />
+      <PickerField
+        {...{ label, error, hint, isHighlighted }}
+        icon="calendar-outline"
+        text={value && formatLongDate(value)}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <datePicker.Dialog
           title={label}

@@ -16,9 +16,22 @@ interface DetailRowProps {
 /** A label and its value. A value that does not fit beside the label moves below it. */
 export function DetailRow({ label, value, valueColor }: DetailRowProps): ReactNode {
   return (
-    <Row accessible aria-label={`${label}: ${value}`} role="group" wrap gap="none" style={styles.row}>
+    <Row
+      accessible
+      aria-label={`${label}: ${value}`}
+      role="group"
+      wrap
+      gap="none"
+      style={styles.row}
+    >
       <Typography color="textSecondary">{label}</Typography>
-      <Typography selectable variant="bodyStrong" color={valueColor} align="right" style={styles.value}>
+      <Typography
+        selectable
+        variant="bodyStrong"
+        color={valueColor}
+        align="right"
+        style={styles.value}
+      >
         {value}
       </Typography>
     </Row>

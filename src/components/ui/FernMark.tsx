@@ -39,11 +39,22 @@ export function FernMark({ size, color = 'brandAccent', style }: FernMarkProps):
 }
 
 /** The faint, tilted logo behind a green surface that clips its overflow. */
-export function FernWatermark({ size, right, top }: Record<'size' | 'right' | 'top', number>): ReactNode {
+export function FernWatermark({
+  size,
+  right,
+  top,
+}: Record<'size' | 'right' | 'top', number>): ReactNode {
   return (
     <FernMark
       size={size}
-      style={{ position: 'absolute', right, top, opacity: 0.13, pointerEvents: 'none', transform: [{ rotate: '24deg' }] }}
+      style={{
+        position: 'absolute',
+        right,
+        top,
+        opacity: 0.13,
+        pointerEvents: 'none',
+        transform: [{ rotate: '24deg' }],
+      }}
     />
   );
 }

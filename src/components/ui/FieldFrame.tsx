@@ -22,17 +22,35 @@ interface FieldFrameProps extends Omit<FieldProps, 'label'> {
 }
 
 /** The border of a field, with its error or hint below. */
-export function FieldFrame({ error, hint, isHighlighted, isFocused, children }: FieldFrameProps): ReactNode {
+export function FieldFrame({
+  error,
+  hint,
+  isHighlighted,
+  isFocused,
+  children,
+}: FieldFrameProps): ReactNode {
   const styles = useStyles();
   const message = error || hint;
   useAnnouncement(error);
   return (
     <Stack gap="xs">
-      <View style={[styles.frame, isHighlighted && styles.highlighted, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+      <View
+        style={[
+          styles.frame,
+          isHighlighted && styles.highlighted,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+        ]}
+      >
         {children}
       </View>
       {message ? (
-        <Typography role={error ? 'alert' : undefined} variant="caption" color={error ? 'danger' : 'textSecondary'} style={styles.message}>
+        <Typography
+          role={error ? 'alert' : undefined}
+          variant="caption"
+          color={error ? 'danger' : 'textSecondary'}
+          style={styles.message}
+        >
           {message}
         </Typography>
       ) : null}
@@ -44,7 +62,13 @@ export function FieldFrame({ error, hint, isHighlighted, isFocused, children }: 
 const EMPHASIS = { padding: 0, borderWidth: 2 };
 
 const useStyles = createThemedStyles((colors) => ({
-  frame: { padding: 1, borderWidth: 1, borderColor: colors.border, borderRadius: radii.input, backgroundColor: colors.surface },
+  frame: {
+    padding: 1,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.input,
+    backgroundColor: colors.surface,
+  },
   highlighted: { ...EMPHASIS, borderColor: colors.highlight },
   focused: { ...EMPHASIS, borderColor: colors.progressFill },
   invalid: { ...EMPHASIS, borderColor: colors.danger },

@@ -12,7 +12,13 @@ interface FilterChipProps<Value extends string> {
   onChange: (value: Value | undefined) => void;
 }
 
-export function FilterChip<Value extends string>({ title, allLabel, options, value, onChange }: FilterChipProps<Value>): ReactNode {
+export function FilterChip<Value extends string>({
+  title,
+  allLabel,
+  options,
+  value,
+  onChange,
+}: FilterChipProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

@@ -15,7 +15,13 @@ interface IconButtonProps {
   color?: ColorName;
 }
 
-export function IconButton({ icon, label, onPress, variant = 'plain', color = 'text' }: IconButtonProps): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'plain',
+  color = 'text',
+}: IconButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={[styles.plain, styles[variant]]}>

@@ -17,7 +17,11 @@ export function IconCircle({ name, size = sizes.iconCircle, tone }: IconCirclePr
   const colors = useColors();
   const backgroundColor = tone ? colors[`${tone}Background`] : colors.surfaceVariant;
   return (
-    <Stack align="center" justify="center" style={{ width: size, height: size, borderRadius: radii.pill, backgroundColor }}>
+    <Stack
+      align="center"
+      justify="center"
+      style={{ width: size, height: size, borderRadius: radii.pill, backgroundColor }}
+    >
       <Icon name={name} size={size / 2} color={tone ?? 'link'} />
     </Stack>
   );

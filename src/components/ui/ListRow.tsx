@@ -22,7 +22,16 @@ export interface ListRowProps {
   onPress?: () => void;
 }
 
-export function ListRow({ title, subtitle, icon, iconTone, leading, trailing, hasChevron, onPress }: ListRowProps): ReactNode {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  iconTone,
+  leading,
+  trailing,
+  hasChevron,
+  onPress,
+}: ListRowProps): ReactNode {
   const content = (
     <Row style={styles.row}>
       {icon ? <IconCircle name={icon} tone={iconTone} /> : leading}

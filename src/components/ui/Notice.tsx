@@ -34,7 +34,12 @@ export function Notice({ message, title, tone = 'neutral', icon }: NoticeProps):
   const borderColor = tone === 'neutral' ? colors.border : backgroundColor;
   useAnnouncement(isError ? message : undefined);
   return (
-    <Row accessible role={isError ? 'alert' : 'status'} gap="sm" style={[styles.notice, { backgroundColor, borderColor }]}>
+    <Row
+      accessible
+      role={isError ? 'alert' : 'status'}
+      gap="sm"
+      style={[styles.notice, { backgroundColor, borderColor }]}
+    >
       <Icon name={icon ?? DEFAULT_ICONS[tone]} color={tone} />
       <Typography variant="caption" color={tone}>
         {title ? <Typography variant="captionStrong" color={tone}>{`${title} `}</Typography> : null}

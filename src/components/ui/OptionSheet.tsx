@@ -37,7 +37,12 @@ interface OptionSheetProps<Value extends string> extends OptionListProps<Value> 
 }
 
 /** Picks one option and closes. A long list gets a search field. */
-export function OptionSheet<Value extends string>({ options, value, onSelect, ...sheetProps }: OptionSheetProps<Value>): ReactNode {
+export function OptionSheet<Value extends string>({
+  options,
+  value,
+  onSelect,
+  ...sheetProps
+}: OptionSheetProps<Value>): ReactNode {
   const isSearchable = options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH;
 
   function selectOption(selectedValue: Value): void {
@@ -52,7 +57,12 @@ export function OptionSheet<Value extends string>({ options, value, onSelect, ..
       ) : (
         <RowGroup>
           {options.map((option) => (
-            <OptionRow key={option.value} option={option} isSelected={option.value === value} onSelect={selectOption} />
+            <OptionRow
+              key={option.value}
+              option={option}
+              isSelected={option.value === value}
+              onSelect={selectOption}
+            />
           ))}
         </RowGroup>
       )}
@@ -60,7 +70,11 @@ export function OptionSheet<Value extends string>({ options, value, onSelect, ..
   );
 }
 
-function SearchableOptions<Value extends string>({ options, value, onSelect }: OptionListProps<Value>): ReactNode {
+function SearchableOptions<Value extends string>({
+  options,
+  value,
+  onSelect,
+}: OptionListProps<Value>): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const matchingOptions = options.filter(({ label, description = '' }) =>
@@ -73,7 +87,9 @@ function SearchableOptions<Value extends string>({ options, value, onSelect }: O
         <FlashList
           data={matchingOptions}
           keyExtractor={(option) => option.value}
-          renderItem={({ item }) => <OptionRow option={item} isSelected={item.value === value} onSelect={onSelect} />}
+          renderItem={({ item }) => (
+            <OptionRow option={item} isSelected={item.value === value} onSelect={onSelect} />
+          )}
           ItemSeparatorComponent={RowDivider}
           ListEmptyComponent={
             <Typography color="textSecondary" align="center" style={styles.noMatches}>
@@ -94,9 +110,18 @@ interface OptionRowProps<Value extends string> {
   onSelect: (value: Value) => void;
 }
 
-function OptionRow<Value extends string>({ option, isSelected, onSelect }: OptionRowProps<Value>): ReactNode {
+function OptionRow<Value extends string>({
+  option,
+  isSelected,
+  onSelect,
+}: OptionRowProps<Value>): ReactNode {
   return (
-    <Touchable role="radio" aria-checked={isSelected} onPress={() => onSelect(option.value)} style={styles.option}>
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={() => onSelect(option.value)}
+      style={styles.option}
+    >
       {option.icon && <IconCircle name={option.icon} />}
       <Stack fill gap="none">
         <Typography variant={isSelected ? 'bodyStrong' : 'body'}>{option.label}</Typography>

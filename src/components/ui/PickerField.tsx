@@ -17,7 +17,13 @@ interface PickerFieldProps extends FieldProps {
 }
 
 /** Looks like a TextField and opens a picker. */
-export function PickerField({ label, text, icon = 'chevron-down', onPress, ...frameProps }: PickerFieldProps): ReactNode {
+export function PickerField({
+  label,
+  text,
+  icon = 'chevron-down',
+  onPress,
+  ...frameProps
+}: PickerFieldProps): ReactNode {
   function openPicker(): void {
     Keyboard.dismiss();
     onPress();
@@ -25,7 +31,11 @@ export function PickerField({ label, text, icon = 'chevron-down', onPress, ...fr
 
   return (
     <FieldFrame {...frameProps}>
-      <Touchable aria-label={text ? `${label}: ${text}` : label} onPress={openPicker} style={styles.control}>
+      <Touchable
+        aria-label={text ? `${label}: ${text}` : label}
+        onPress={openPicker}
+        style={styles.control}
+      >
         <Stack fill gap="none">
           <Typography variant={text ? 'label' : 'body'} color="textSecondary">
             {label}

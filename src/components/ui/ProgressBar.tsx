@@ -12,7 +12,11 @@ interface ProgressBarProps {
   color?: ColorName;
 }
 
-export function ProgressBar({ label, progress, color = 'progressFill' }: ProgressBarProps): ReactNode {
+export function ProgressBar({
+  label,
+  progress,
+  color = 'progressFill',
+}: ProgressBarProps): ReactNode {
   const colors = useColors();
   const percent = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
   const bar = { height: spacing.sm, borderRadius: radii.pill };

@@ -11,7 +11,10 @@ import { Notice } from './Notice';
 import { Skeleton, SkeletonRows } from './Skeleton';
 
 /** What the components need of a query. Plain and paged queries both fit. */
-export interface QueryState<Data = unknown> extends Pick<UseQueryResult, 'dataUpdatedAt' | 'error' | 'isFetching'> {
+export interface QueryState<Data = unknown> extends Pick<
+  UseQueryResult,
+  'dataUpdatedAt' | 'error' | 'isFetching'
+> {
   data: Data | undefined;
   refetch: () => Promise<unknown>;
 }
@@ -23,26 +26,51 @@ interface QueryStatusProps<Data> {
 }
 
 /** Renders the loading, error or offline state of `query`, and nothing when it is up to date. */
-export function QueryStatus({ query, skeleton = <SkeletonRows /> }: QueryStatusProps<unknown>): ReactNode {
+export function QueryStatus({
+  query,
+  skeleton = <SkeletonRows />,
+}: QueryStatusProps<unknown>): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const hasData = query.data !== undefined;
 
   if (!isOnline && hasData) {
     const time = formatDateTime(new Date(query.dataUpdatedAt).toISOString());
-    return <Notice icon="cloud-offline-outline" title={t('offline.title')} message={t('offline.lastUpdated', { time })} />;
+    return (
+      <Notice
+        icon="cloud-offline-outline"
+        title={t('offline.title')}
+        message={t('offline.lastUpdated', { time })}
+      />
+    );
   }
   if (!isOnline) {
-    return <EmptyState icon="cloud-offline-outline" title={t('offline.emptyTitle')} message={t('offline.emptyMessage')} />;
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title={t('offline.emptyTitle')}
+        message={t('offline.emptyMessage')}
+      />
+    );
   }
   if (query.error) {
-    return <ErrorState error={query.error} isRetrying={query.isFetching} onRetry={() => query.refetch()} />;
+    return (
+      <ErrorState
+        error={query.error}
+        isRetrying={query.isFetching}
+        onRetry={() => query.refetch()}
+      />
+    );
   }
   return hasData ? null : <Skeleton>{skeleton}</Skeleton>;
 }
 
 /** Renders the status of `query`, followed by its content whenever there is data, cached or new. */
-export function QueryContent<Data>({ query, skeleton, children }: QueryStatusProps<Data> & { children: (data: Data) => ReactNode }): ReactNode {
+export function QueryContent<Data>({
+  query,
+  skeleton,
+  children,
+}: QueryStatusProps<Data> & { children: (data: Data) => ReactNode }): ReactNode {
   return (
     <>
       <QueryStatus query={query} skeleton={skeleton} />

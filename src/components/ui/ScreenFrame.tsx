@@ -19,7 +19,12 @@ export interface ScreenFrameProps {
 }
 
 /** Background, safe areas, header and footer, around content that does not scroll by itself. */
-export function ScreenFrame({ header, footer, onFooterHeightChange, children }: ScreenFrameProps): ReactNode {
+export function ScreenFrame({
+  header,
+  footer,
+  onFooterHeightChange,
+  children,
+}: ScreenFrameProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -43,5 +48,9 @@ export function ScreenFrame({ header, footer, onFooterHeightChange, children }: 
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, backgroundColor: colors.background },
+  footer: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    backgroundColor: colors.background,
+  },
 }));

@@ -15,17 +15,32 @@ interface HeaderProps {
 }
 
 /** The header of a stack screen. `leading` is "close" for a form and "none" for a result. */
-export function StackHeader({ title, action, leading = 'back' }: HeaderProps & { leading?: 'back' | 'close' | 'none' }): ReactNode {
+export function StackHeader({
+  title,
+  action,
+  leading = 'back',
+}: HeaderProps & { leading?: 'back' | 'close' | 'none' }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Row gap="xs" style={styles.stackHeader}>
       <Stack style={styles.side}>
         {leading !== 'none' && (
-          <IconButton icon={leading === 'back' ? 'chevron-back' : 'close'} label={t(leading)} onPress={navigation.goBack} />
+          <IconButton
+            icon={leading === 'back' ? 'chevron-back' : 'close'}
+            label={t(leading)}
+            onPress={navigation.goBack}
+          />
         )}
       </Stack>
-      <Typography role="heading" variant="heading" align="center" numberOfLines={2} maxFontSizeMultiplier={1.5} style={styles.title}>
+      <Typography
+        role="heading"
+        variant="heading"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.5}
+        style={styles.title}
+      >
         {title}
       </Typography>
       <Stack style={styles.side}>{action}</Stack>

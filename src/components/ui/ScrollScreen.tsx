@@ -14,7 +14,12 @@ interface ScrollScreenProps extends Pick<ScreenFrameProps, 'header' | 'footer' |
 }
 
 /** A screen whose content scrolls and keeps the focused field above the keyboard. */
-export function ScrollScreen({ header, footer, queries = [], children }: ScrollScreenProps): ReactNode {
+export function ScrollScreen({
+  header,
+  footer,
+  queries = [],
+  children,
+}: ScrollScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(queries);
   const [footerHeight, setFooterHeight] = useState(0);

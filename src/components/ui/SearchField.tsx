@@ -38,12 +38,31 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         keyboardAppearance={themeName}
         style={styles.input}
       />
-      {value !== '' && <IconButton icon="close-circle" color="textSecondary" label={t('clearSearch')} onPress={() => onChange('')} />}
+      {value !== '' && (
+        <IconButton
+          icon="close-circle"
+          color="textSecondary"
+          label={t('clearSearch')}
+          onPress={() => onChange('')}
+        />
+      )}
     </Row>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  field: { paddingLeft: spacing.md, borderWidth: 1, borderColor: colors.border, borderRadius: radii.input, backgroundColor: colors.surface },
-  input: { ...inputTextStyle, flex: 1, minWidth: 0, minHeight: sizes.touchTarget, color: colors.text },
+  field: {
+    paddingLeft: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.input,
+    backgroundColor: colors.surface,
+  },
+  input: {
+    ...inputTextStyle,
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    color: colors.text,
+  },
 }));

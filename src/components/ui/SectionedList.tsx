@@ -21,8 +21,7 @@ export interface ListSection<Item> {
 }
 
 type Entry<Item> =
-  | { type: 'title'; title: string }
-  | { type: 'row'; item: Item; isFirst: boolean; isLast: boolean };
+  { type: 'title'; title: string } | { type: 'row'; item: Item; isFirst: boolean; isLast: boolean };
 
 interface SectionedListProps<Item> {
   /** Supplies the loading, error and offline states, and the next page. */
@@ -36,7 +35,14 @@ interface SectionedListProps<Item> {
 }
 
 /** A virtualized list whose sections look like RowGroups. It goes inside a ScreenFrame. */
-export function SectionedList<Item extends { id: string }>({ query, relatedQueries = [], sections, renderItem, header, emptyState }: SectionedListProps<Item>): ReactNode {
+export function SectionedList<Item extends { id: string }>({
+  query,
+  relatedQueries = [],
+  sections,
+  renderItem,
+  header,
+  emptyState,
+}: SectionedListProps<Item>): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl([query, ...relatedQueries]);
@@ -84,13 +90,19 @@ export function SectionedList<Item extends { id: string }>({ query, relatedQueri
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: insets.bottom + spacing.sm }}
+      contentContainerStyle={{
+        paddingHorizontal: spacing.lg,
+        paddingBottom: insets.bottom + spacing.sm,
+      }}
     />
   );
 }
 
 /** Groups consecutive `items` that have the same title. */
-export function groupIntoSections<Item>(items: readonly Item[], getTitle: (item: Item) => string): ListSection<Item>[] {
+export function groupIntoSections<Item>(
+  items: readonly Item[],
+  getTitle: (item: Item) => string,
+): ListSection<Item>[] {
   const sections: ListSection<Item>[] = [];
   for (const item of items) {
     const title = getTitle(item);
@@ -119,7 +131,9 @@ function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactNode {
   const colors = useColors();
   return (
     <View style={{ paddingVertical: spacing.md }}>
-      {query.isFetchingNextPage && <ActivityIndicator aria-label={t('loading')} color={colors.link} />}
+      {query.isFetchingNextPage && (
+        <ActivityIndicator aria-label={t('loading')} color={colors.link} />
+      )}
       {query.isFetchNextPageError && !query.isFetching && (
         <ErrorState error={query.error} onRetry={() => query.fetchNextPage()} />
       )}
@@ -137,6 +151,14 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  firstRow: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  lastRow: { borderBottomWidth: 1, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastRow: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
 }));

@@ -14,7 +14,12 @@ interface SegmentedControlProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-export function SegmentedControl<Value extends string>({ label, options, value, onChange }: SegmentedControlProps<Value>): ReactNode {
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   return (
     <Row role="radiogroup" aria-label={label} gap="none" align="stretch" style={styles.track}>
@@ -28,7 +33,12 @@ export function SegmentedControl<Value extends string>({ label, options, value, 
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <Typography variant="captionStrong" color={isSelected ? 'text' : 'textSecondary'} align="center" maxFontSizeMultiplier={1.3}>
+            <Typography
+              variant="captionStrong"
+              color={isSelected ? 'text' : 'textSecondary'}
+              align="center"
+              maxFontSizeMultiplier={1.3}
+            >
               {option.label}
             </Typography>
           </Touchable>

@@ -12,13 +12,33 @@ export interface SelectFieldProps<Value extends string = string> extends FieldPr
   isCompact?: boolean;
 }
 
-export function SelectField<Value extends string>({ options, value, onChange, isCompact, label, error, hint, isHighlighted }: SelectFieldProps<Value>): ReactNode {
+export function SelectField<Value extends string>({
+  options,
+  value,
+  onChange,
+  isCompact,
+  label,
+  error,
+  hint,
+  isHighlighted,
+}: SelectFieldProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = options.find((option) => option.value === value)?.label ?? value;
   return (
     <>
-      <PickerField {...{ label, error, hint, isHighlighted }} text={isCompact ? value : selectedLabel} onPress={() => setIsOpen(true)} />
-      <OptionSheet isVisible={isOpen} title={label} options={options} value={value} onSelect={onChange} onClose={() => setIsOpen(false)} />
+      <PickerField
+        {...{ label, error, hint, isHighlighted }}
+        text={isCompact ? value : selectedLabel}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        isVisible={isOpen}
+        title={label}
+        options={options}
+        value={value}
+        onSelect={onChange}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

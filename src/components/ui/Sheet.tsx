@@ -29,13 +29,24 @@ export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactNode {
     return null;
   }
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={panelProps.title} onRequestClose={panelProps.onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={panelProps.title}
+      onRequestClose={panelProps.onClose}
+    >
       <SheetPanel {...panelProps} />
     </Modal>
   );
 }
 
-function SheetPanel({ title, onClose, isFullHeight, children }: Omit<SheetProps, 'isVisible'>): ReactNode {
+function SheetPanel({
+  title,
+  onClose,
+  isFullHeight,
+  children,
+}: Omit<SheetProps, 'isVisible'>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -44,11 +55,19 @@ function SheetPanel({ title, onClose, isFullHeight, children }: Omit<SheetProps,
   useEffect(() => offset.set(withTiming(0, { duration: TRANSITION_MS })), [offset]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}
+    >
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <Animated.View
         onAccessibilityEscape={onClose}
-        style={[styles.panel, isFullHeight && styles.fullHeight, { paddingBottom: insets.bottom }, slideStyle]}
+        style={[
+          styles.panel,
+          isFullHeight && styles.fullHeight,
+          { paddingBottom: insets.bottom },
+          slideStyle,
+        ]}
       >
         <Row justify="space-between" style={styles.header}>
           <Typography role="heading" variant="heading">
@@ -59,7 +78,11 @@ function SheetPanel({ title, onClose, isFullHeight, children }: Omit<SheetProps,
         {isFullHeight ? (
           children
         ) : (
-          <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         )}

@@ -1,7 +1,12 @@
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DimensionValue, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { radii, sizes, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
@@ -32,7 +37,11 @@ interface SkeletonBlockProps {
   radius?: keyof typeof radii;
 }
 
-export function SkeletonBlock({ height, width = '100%', radius = 'card' }: SkeletonBlockProps): ReactNode {
+export function SkeletonBlock({
+  height,
+  width = '100%',
+  radius = 'card',
+}: SkeletonBlockProps): ReactNode {
   const backgroundColor = useColors().progressTrack;
   return <View style={{ width, height, borderRadius: radii[radius], backgroundColor }} />;
 }

@@ -12,7 +12,14 @@ export interface StackProps extends ViewProps {
 }
 
 /** Lays its children out from top to bottom. */
-export function Stack({ gap = 'md', align, justify, fill, style, ...viewProps }: StackProps): ReactNode {
+export function Stack({
+  gap = 'md',
+  align,
+  justify,
+  fill,
+  style,
+  ...viewProps
+}: StackProps): ReactNode {
   const layout = { gap: spacing[gap], alignItems: align, justifyContent: justify };
   return <View {...viewProps} style={[layout, fill && { flex: 1 }, style]} />;
 }

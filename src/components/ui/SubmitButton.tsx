@@ -9,7 +9,11 @@ import { Notice } from './Notice';
 import { Stack } from './Stack';
 
 /** The button of a write that needs the server: blocked while offline, with the last error. */
-export function SubmitButton({ error, isDisabled, ...buttonProps }: ButtonProps & { error?: unknown }): ReactNode {
+export function SubmitButton({
+  error,
+  isDisabled,
+  ...buttonProps
+}: ButtonProps & { error?: unknown }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   return (
@@ -17,7 +21,11 @@ export function SubmitButton({ error, isDisabled, ...buttonProps }: ButtonProps 
       {isOnline ? (
         <ErrorNotice error={error} />
       ) : (
-        <Notice icon="cloud-offline-outline" title={t('offline.title')} message={t('offline.blocked')} />
+        <Notice
+          icon="cloud-offline-outline"
+          title={t('offline.title')}
+          message={t('offline.blocked')}
+        />
       )}
       <Button {...buttonProps} isDisabled={isDisabled || !isOnline} />
     </Stack>

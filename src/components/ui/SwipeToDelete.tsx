@@ -46,5 +46,9 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
 
 const useStyles = createThemedStyles((colors) => ({
   row: { backgroundColor: colors.surface },
-  action: { alignItems: 'center', paddingHorizontal: spacing.xl, backgroundColor: colors.dangerBackground },
+  action: {
+    alignItems: 'center',
+    paddingHorizontal: spacing.xl,
+    backgroundColor: colors.dangerBackground,
+  },
 }));

@@ -26,7 +26,13 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
     </View>
   );
   return (
-    <Touchable role="switch" aria-label={rowProps.title} aria-checked={value} disabled={isDisabled} onPress={() => onChange(!value)}>
+    <Touchable
+      role="switch"
+      aria-label={rowProps.title}
+      aria-checked={value}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
+    >
       <ListRow {...rowProps} trailing={indicator} />
     </Touchable>
   );

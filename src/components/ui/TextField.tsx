@@ -11,10 +11,22 @@ import { Typography } from './Typography';
 
 const LABEL_HEIGHT = 16;
 
-export type TextFieldProps = FieldProps & FieldBinding & Omit<TextInputProps, keyof FieldBinding | 'onChangeText' | 'onFocus' | 'style'>;
+export type TextFieldProps = FieldProps &
+  FieldBinding &
+  Omit<TextInputProps, keyof FieldBinding | 'onChangeText' | 'onFocus' | 'style'>;
 
 /** A text input whose label floats above the value once it is focused or filled. */
-export function TextField({ label, error, hint, isHighlighted, value, onChange, onBlur, placeholder, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField({
+  label,
+  error,
+  hint,
+  isHighlighted,
+  value,
+  onChange,
+  onBlur,
+  placeholder,
+  ...inputProps
+}: TextFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const themeName = useThemeName();
@@ -27,7 +39,11 @@ export function TextField({ label, error, hint, isHighlighted, value, onChange, 
     <FieldFrame error={error} hint={hint} isHighlighted={isHighlighted} isFocused={isFocused}>
       <View>
         <View aria-hidden style={[styles.label, !isLabelFloating && styles.restingLabel]}>
-          <Typography variant={isLabelFloating ? 'label' : 'body'} color="textSecondary" numberOfLines={1}>
+          <Typography
+            variant={isLabelFloating ? 'label' : 'body'}
+            color="textSecondary"
+            numberOfLines={1}
+          >
             {label}
           </Typography>
         </View>
@@ -54,7 +70,13 @@ export function TextField({ label, error, hint, isHighlighted, value, onChange, 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  label: { position: 'absolute', top: spacing.sm, left: spacing.md, right: spacing.md, pointerEvents: 'none' },
+  label: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.md,
+    right: spacing.md,
+    pointerEvents: 'none',
+  },
   restingLabel: { bottom: spacing.sm, justifyContent: 'center' },
   input: {
     ...inputTextStyle,

@@ -32,10 +32,18 @@ export function Timeline({ entries }: { entries: readonly TimelineEntry[] }): Re
       {entries.map(({ title, caption = '', state }, index) => {
         const isLast = index === entries.length - 1;
         return (
-          <Row key={index} accessible role="group" aria-label={`${t(`timeline.${state}`)}: ${title}. ${caption}`} align="stretch">
+          <Row
+            key={index}
+            accessible
+            role="group"
+            aria-label={`${t(`timeline.${state}`)}: ${title}. ${caption}`}
+            align="stretch"
+          >
             <Stack gap="none" align="center">
               <Icon {...MARKERS[state]} size={22} />
-              {!isLast && <View style={[styles.connector, state === 'done' && styles.doneConnector]} />}
+              {!isLast && (
+                <View style={[styles.connector, state === 'done' && styles.doneConnector]} />
+              )}
             </Stack>
             <Stack fill gap="none" style={!isLast && styles.spacedEntry}>
               <Typography variant="bodyStrong">{title}</Typography>

@@ -33,7 +33,10 @@ export function ToastHost(): ReactNode {
   }
   return (
     <Row accessible role="status" gap="sm" style={[styles.toast, { top: insets.top + spacing.sm }]}>
-      <Icon name={toast.tone === 'success' ? 'checkmark-circle' : 'alert-circle'} color="background" />
+      <Icon
+        name={toast.tone === 'success' ? 'checkmark-circle' : 'alert-circle'}
+        color="background"
+      />
       <Typography variant="bodyStrong" color="background">
         {toast.message}
       </Typography>

@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
 import { sizes } from '@/theme/metrics';
 
@@ -10,7 +16,11 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 /** The base of every control: a role, a 44-point target and feedback while pressed. */
 export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNode {
   return (
-    <Pressable role="button" {...pressableProps} style={({ pressed }) => [styles.target, style, pressed && styles.pressed]} />
+    <Pressable
+      role="button"
+      {...pressableProps}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+    />
   );
 }
 

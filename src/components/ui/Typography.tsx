@@ -14,13 +14,23 @@ interface TypographyProps extends TextProps {
   align?: TextStyle['textAlign'];
 }
 
-export function Typography({ variant = 'body', color = 'text', align, style, ...textProps }: TypographyProps): ReactNode {
+export function Typography({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: TypographyProps): ReactNode {
   const colors = useColors();
   return (
     <Text
       maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.3 : MAX_FONT_SCALE}
       {...textProps}
-      style={[typography[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align, flexShrink: 1 },
+        style,
+      ]}
     />
   );
 }

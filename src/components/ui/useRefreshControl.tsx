@@ -8,7 +8,9 @@ import { useColors } from '@/theme/useColors';
 import type { QueryState } from './QueryContent';
 
 /** Refetches `queries` when the screen regains focus, and returns their pull-to-refresh control. */
-export function useRefreshControl(queries: readonly QueryState[]): ReactElement<RefreshControlProps> | undefined {
+export function useRefreshControl(
+  queries: readonly QueryState[],
+): ReactElement<RefreshControlProps> | undefined {
   const navigation = useNavigation();
   const colors = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);

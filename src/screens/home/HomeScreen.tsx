@@ -45,14 +45,27 @@ function RecentActivity({ transactions }: { transactions: Transaction[] }): Reac
   const isBalanceHidden = usePreferencesStore((state) => state.isBalanceHidden);
 
   if (transactions.length === 0) {
-    return <EmptyState icon="wallet-outline" title={t('list.emptyTitle')} message={t('list.emptyMessage')} />;
+    return (
+      <EmptyState
+        icon="wallet-outline"
+        title={t('list.emptyTitle')}
+        message={t('list.emptyMessage')}
+      />
+    );
   }
   return (
     <>
-      <SectionHeader title={t('home.recentActivity')} action={{ label: t('common:seeAll'), onPress: () => navigation.navigate('Transactions') }} />
+      <SectionHeader
+        title={t('home.recentActivity')}
+        action={{ label: t('common:seeAll'), onPress: () => navigation.navigate('Transactions') }}
+      />
       <RowGroup>
         {transactions.map((transaction) => (
-          <TransactionRow key={transaction.id} transaction={transaction} isAmountHidden={isBalanceHidden} />
+          <TransactionRow
+            key={transaction.id}
+            transaction={transaction}
+            isAmountHidden={isBalanceHidden}
+          />
         ))}
       </RowGroup>
     </>

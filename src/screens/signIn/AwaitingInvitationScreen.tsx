@@ -37,8 +37,17 @@ export function AwaitingInvitationScreen(): ReactNode {
       footer={
         <>
           {checkStatus === 'checked' && <Notice tone="info" message={t('awaiting.nothingYet')} />}
-          <SubmitButton label={t('awaiting.checkAgain')} isLoading={checkStatus === 'checking'} onPress={checkForContract} />
-          <Button variant="secondary" label={t('common:signOut')} isLoading={signOut.isPending} onPress={signOut.mutate} />
+          <SubmitButton
+            label={t('awaiting.checkAgain')}
+            isLoading={checkStatus === 'checking'}
+            onPress={checkForContract}
+          />
+          <Button
+            variant="secondary"
+            label={t('common:signOut')}
+            isLoading={signOut.isPending}
+            onPress={signOut.mutate}
+          />
         </>
       }
     >
@@ -55,7 +64,11 @@ export function AwaitingInvitationScreen(): ReactNode {
         <QueryContent query={session} skeleton={<SkeletonRows rowCount={1} />}>
           {({ user }) => (
             <RowGroup>
-              <ListRow leading={<Avatar name={user.fullName} />} title={user.email} subtitle={user.fullName} />
+              <ListRow
+                leading={<Avatar name={user.fullName} />}
+                title={user.email}
+                subtitle={user.fullName}
+              />
             </RowGroup>
           )}
         </QueryContent>

@@ -31,11 +31,16 @@ const SKELETON = (
   </Stack>
 );
 
-export function TransactionDetailScreen({ route }: StaticScreenProps<{ transactionId: string }>): ReactNode {
+export function TransactionDetailScreen({
+  route,
+}: StaticScreenProps<{ transactionId: string }>): ReactNode {
   const { t } = useTranslation('activity');
   const query = useTransaction(route.params.transactionId);
   return (
-    <ScrollScreen header={query.data ? t(`types.${query.data.type}`) : t('detail.title')} queries={[query]}>
+    <ScrollScreen
+      header={query.data ? t(`types.${query.data.type}`) : t('detail.title')}
+      queries={[query]}
+    >
       <QueryContent query={query} skeleton={SKELETON}>
         {(transaction) => <TransactionContent transaction={transaction} />}
       </QueryContent>

@@ -16,7 +16,9 @@ import { formatRelativeDay, formatTime } from '@/utils/dates';
 
 const SEARCH_DEBOUNCE_MS = 250;
 
-export function TransactionsScreen({ route }: StaticScreenProps<{ cardId: string } | undefined>): ReactNode {
+export function TransactionsScreen({
+  route,
+}: StaticScreenProps<{ cardId: string } | undefined>): ReactNode {
   const { t } = useTranslation('activity');
   const [type, setType] = useState<TransactionType>();
   const [status, setStatus] = useState<TransactionStatus>();
@@ -24,7 +26,8 @@ export function TransactionsScreen({ route }: StaticScreenProps<{ cardId: string
   const search = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS) || undefined;
   const transactions = useTransactions({ ...route.params, type, status, search });
   const sections = useMemo(
-    () => groupIntoSections(transactions.data ?? [], ({ createdAt }) => formatRelativeDay(createdAt)),
+    () =>
+      groupIntoSections(transactions.data ?? [], ({ createdAt }) => formatRelativeDay(createdAt)),
     [transactions.data],
   );
 
@@ -41,14 +44,20 @@ export function TransactionsScreen({ route }: StaticScreenProps<{ cardId: string
         <FilterChip
           title={t('list.type')}
           allLabel={t('list.allTypes')}
-          options={Object.values(TransactionType).map((value) => ({ value, label: t(`types.${value}`) }))}
+          options={Object.values(TransactionType).map((value) => ({
+            value,
+            label: t(`types.${value}`),
+          }))}
           value={type}
           onChange={setType}
         />
         <FilterChip
           title={t('list.status')}
           allLabel={t('list.allStatuses')}
-          options={Object.values(TransactionStatus).map((value) => ({ value, label: t(`statuses.${value}`) }))}
+          options={Object.values(TransactionStatus).map((value) => ({
+            value,
+            label: t(`statuses.${value}`),
+          }))}
           value={status}
           onChange={setStatus}
         />
@@ -64,7 +73,11 @@ export function TransactionsScreen({ route }: StaticScreenProps<{ cardId: string
         action={{ label: t('list.clearFilters'), onPress: clearFilters }}
       />
     ) : (
-      <EmptyState icon="wallet-outline" title={t('list.emptyTitle')} message={t('list.emptyMessage')} />
+      <EmptyState
+        icon="wallet-outline"
+        title={t('list.emptyTitle')}
+        message={t('list.emptyMessage')}
+      />
     );
 
   return (
@@ -72,7 +85,9 @@ export function TransactionsScreen({ route }: StaticScreenProps<{ cardId: string
       <SectionedList
         query={transactions}
         sections={sections}
-        renderItem={(transaction) => <TransactionRow transaction={transaction} formatDate={formatTime} />}
+        renderItem={(transaction) => (
+          <TransactionRow transaction={transaction} formatDate={formatTime} />
+        )}
         header={filters}
         emptyState={emptyState}
       />

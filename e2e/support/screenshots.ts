@@ -1,0 +1,77 @@
+import type { Page } from '@playwright/test';
+
+import { SERVER_URL } from './addresses';
+import { getButton, getText } from './app';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const PHONE_VIEWPORTS = [
+  { width: 320, height: 568 },
+  { width: 390, height: 844 },
+];
+const LAYOUT_DELAY_MS = 150;
+
+async function captureThemes(page: Page, fileStem: string, fullPage = false) {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileStem}-${colorScheme}.png`, fullPage });
+  }
+}
+
+/** Captures the current state of the app in both themes and sizes. `name` is "feature/state". */
+export async function captureScreen(page: Page, name: string) {
+  for (const viewport of PHONE_VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    await captureThemes(page, `${name}-${viewport.width}`);
+  }
+}
+
+export function captureConsolePage(page: Page, name: string) {
+  return captureThemes(page, name, true);
+}
+
+/** Captures the loading, error, content and offline states of the screen at `link`. */
+export async function captureQueryStates(
+  page: Page,
+  name: string,
+  { link, apiPath }: { link: string; apiPath: string },
+) {
+  const isApiRequest = (url: URL) => url.origin === SERVER_URL && url.pathname === apiPath;
+  const skeleton = page.getByRole('progressbar', { name: 'Loading' }).first();
+
+  await page.route(isApiRequest, () => {});
+  await openWithoutCache(page, link);
+  await skeleton.waitFor();
+  await captureScreen(page, `${name}-loading`);
+
+  await page.route(isApiRequest, (route) => route.abort());
+  await openWithoutCache(page, link);
+  await getButton(page, 'Try again').first().waitFor();
+  await captureScreen(page, `${name}-error`);
+
+  await page.unroute(isApiRequest);
+  await Promise.all([
+    page.waitForResponse((response) => isApiRequest(new URL(response.url()))),
+    openWithoutCache(page, link),
+  ]);
+  await skeleton.waitFor({ state: 'hidden' });
+  await captureScreen(page, name);
+
+  await page.context().setOffline(true);
+  await getText(page, /You’re offline/)
+    .first()
+    .waitFor();
+  await captureScreen(page, `${name}-offline`);
+  await page.context().setOffline(false);
+}
+
+async function openWithoutCache(page: Page, link: string) {
+  // The app is unloaded first, so that it cannot write its cache again.
+  await page.goto('/metadata.json');
+  await page.evaluate(() => {
+    Object.keys(localStorage)
+      .filter((key) => key.startsWith('queryCache.'))
+      .forEach((key) => localStorage.removeItem(key));
+  });
+  await page.goto(link);
+}
