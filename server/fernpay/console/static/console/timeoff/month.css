@@ -1,6 +1,6 @@
 .month-grid {
   width: 100%;
-  min-width: 56rem;
+  min-width: 52rem;
   color: var(--text);
   table-layout: fixed;
   text-align: center;
