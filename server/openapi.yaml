@@ -715,11 +715,6 @@ paths:
         schema:
           type: string
       - in: query
-        name: date
-        schema:
-          type: string
-          format: date
-      - in: query
         name: status
         schema:
           type: string
@@ -934,9 +929,11 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
-  /expenses/overview:
+  /expenses/unreimbursed:
     get:
-      operationId: getExpenseOverview
+      operationId: listUnreimbursedExpenses
+      description: List every expense that has not been paid, so that a client can
+        group and total them.
       tags:
       - expenses
       security:
@@ -946,7 +943,9 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/ExpenseOverview'
+                type: array
+                items:
+                  $ref: '#/components/schemas/Expense'
           description: ''
         default:
           description: The request was refused or failed.
@@ -3476,32 +3475,6 @@ components:
           nullable: true
         removeReceipt:
           type: boolean
-    ExpenseOverview:
-      type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
-        name, so validate a field of several words with a validator or in `validate`.
-      properties:
-        submittedCents:
-          type: integer
-        approvedCents:
-          type: integer
-        expectedPayDate:
-          type: string
-          format: date
-          nullable: true
-          description: Set if all approved expenses have the same payday.
-        unreimbursed:
-          type: array
-          items:
-            $ref: '#/components/schemas/Expense'
-      required:
-      - approvedCents
-      - expectedPayDate
-      - submittedCents
-      - unreimbursed
     FieldConfidence:
       type: object
       description: |-

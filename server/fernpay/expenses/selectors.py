@@ -1,4 +1,3 @@
-from dataclasses import dataclass
 from datetime import date
 
 from django.db.models import Exists, OuterRef, Prefetch, QuerySet
@@ -7,14 +6,6 @@ from fernpay.contracts.models import Contract
 from fernpay.contracts.pay_calendar import get_next_payday
 from fernpay.expenses.models import Expense, ExpenseStatus
 from fernpay.users.models import User
-
-
-@dataclass(frozen=True)
-class ExpenseOverview:
-    submitted_cents: int
-    approved_cents: int
-    expected_pay_date: date | None
-    unreimbursed: list[Expense]
 
 
 def build_duplicate_subquery() -> QuerySet[Expense]:
@@ -35,23 +26,6 @@ def list_worker_expenses(*, user: User) -> QuerySet[Expense]:
         Expense.objects.filter(contract__user=user)
         .prefetch_related(Prefetch("contract", Contract.objects.select_related("employer", "user")))
         .annotate(is_duplicate=Exists(build_duplicate_subquery().filter(contract__user=user)))
-    )
-
-
-def get_expense_overview(*, user: User) -> ExpenseOverview:
-    unreimbursed = list(
-        list_worker_expenses(user=user)
-        .exclude(status=ExpenseStatus.REIMBURSED)
-        .order_by("-date", "-created_at")
-    )
-    submitted = [expense for expense in unreimbursed if expense.status == ExpenseStatus.SUBMITTED]
-    approved = [expense for expense in unreimbursed if expense.status == ExpenseStatus.APPROVED]
-    pay_dates = {get_expected_pay_date(expense) for expense in approved}
-    return ExpenseOverview(
-        submitted_cents=sum(expense.usd_cents or 0 for expense in submitted),
-        approved_cents=sum(expense.usd_cents or 0 for expense in approved),
-        expected_pay_date=pay_dates.pop() if len(pay_dates) == 1 else None,
-        unreimbursed=unreimbursed,
     )
 
 

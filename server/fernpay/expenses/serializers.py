@@ -58,15 +58,6 @@ class ExpenseSerializer(OutputSerializer[Expense]):
         return get_expected_pay_date(expense)
 
 
-class ExpenseOverviewSerializer(CamelCaseSerializer):
-    submitted_cents = serializers.IntegerField()
-    approved_cents = serializers.IntegerField()
-    expected_pay_date = serializers.DateField(
-        allow_null=True, help_text="Set if all approved expenses have the same payday."
-    )
-    unreimbursed = ExpenseSerializer(many=True)
-
-
 class ExpenseDetailsSerializer(CamelCaseSerializer):
     merchant = serializers.CharField(max_length=200)
     date = serializers.DateField()

@@ -19,12 +19,11 @@ from fernpay.core.downloads import build_file_response
 from fernpay.core.idempotency import IDEMPOTENCY_KEY_PARAMETER, respond_once
 from fernpay.core.pagination import NewestFirstPagination
 from fernpay.core.serializers import validate_input
-from fernpay.expenses.models import Expense
-from fernpay.expenses.selectors import get_expense_overview, list_worker_expenses
+from fernpay.expenses.models import Expense, ExpenseStatus
+from fernpay.expenses.selectors import list_worker_expenses
 from fernpay.expenses.serializers import (
     ExpenseChangesSerializer,
     ExpenseDetailsSerializer,
-    ExpenseOverviewSerializer,
     ExpenseSerializer,
     NewExpenseSerializer,
 )
@@ -48,7 +47,7 @@ class ExpenseListView(ListAPIView[Expense]):
     serializer_class = ExpenseSerializer
     pagination_class = NewestFirstPagination
     parser_classes = PARSER_CLASSES
-    filterset_fields = ["status", "date"]
+    filterset_fields = ["status"]
 
     def get_queryset(self) -> QuerySet[Expense]:
         return list_worker_expenses(user=get_user(self.request))
@@ -74,11 +73,16 @@ class ExpenseListView(ListAPIView[Expense]):
             return respond_once(request, handle_request)
 
 
-class ExpenseOverviewView(APIView):
-    @extend_schema(operation_id="getExpenseOverview", responses=ExpenseOverviewSerializer)
+class UnreimbursedExpenseListView(APIView):
+    @extend_schema(operation_id="listUnreimbursedExpenses", responses=ExpenseSerializer(many=True))
     def get(self, request: Request) -> Response:
-        overview = get_expense_overview(user=get_user(request))
-        return Response(ExpenseOverviewSerializer(overview).data)
+        """List every expense that has not been paid, so that a client can group and total them."""
+        expenses = (
+            list_worker_expenses(user=get_user(request))
+            .exclude(status=ExpenseStatus.REIMBURSED)
+            .order_by("-created_at")
+        )
+        return Response(ExpenseSerializer(expenses, many=True).data)
 
 
 class ExpenseDetailView(APIView):

@@ -23,7 +23,7 @@ from fernpay.fx.services import find_rate
 from fernpay.users.models import User
 
 MAX_AGE_DAYS = 365
-# The overview lists the unreimbursed expenses without pagination.
+# Per contract. It bounds GET /expenses/unreimbursed, which has no pagination.
 MAX_UNREIMBURSED_COUNT = 500
 
 
