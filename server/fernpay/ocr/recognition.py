@@ -18,8 +18,9 @@ MODEL_FILE_BY_STAGE = {
     "Rec": "PP-OCRv6_rec_small.onnx",
 }
 THREAD_COUNT = 2
+MAX_IMAGE_SIDE = 3000
 # Detection runs on a reduced copy; recognition reads crops of the full image.
-DETECTION_PIXEL_COUNT = 700_000
+DETECTION_PIXEL_COUNT = 1_000_000
 MIN_DETECTION_SIDE = 32
 # Recognition time is proportional to the sum of the regions' width-to-height ratios.
 MAX_ASPECT_RATIO_SUM = 1500

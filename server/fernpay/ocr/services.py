@@ -7,10 +7,9 @@ from django.core.files import File
 from fernpay.core.errors import DomainError
 from fernpay.ocr.extraction.receipt import ReceiptReading, extract_fields
 from fernpay.ocr.images import load_image
-from fernpay.ocr.recognition import recognize_text
+from fernpay.ocr.recognition import MAX_IMAGE_SIDE, recognize_text
 from fernpay.users.models import User
 
-MAX_IMAGE_SIDE = 3000
 MAX_CONCURRENT_READINGS = 2
 
 # The limit is per process, like the CPU time and memory that it protects.

@@ -34,7 +34,8 @@ GENERIC_DOMAINS = {"AI", "CC", "CO", "FM", "GL", "IO", "LY", "ME", "SO", "TO", "
 # Keywords of other languages that English receipts print too.
 ENGLISH_WORDS = {"bar", "base", "carte", "cb", "dan", "ht", "resto", "sum", "paragon"}
 PHONE_NUMBER = re.compile(
-    r"\b(?:tel|tlf|ph|fon)[a-z]*[ .:)nor-]*(\(?\d[\d ()./-]{6,16}\d)|(\(?\b\d{3}[). -]+\d{3}[.-]\d{4}\b)"
+    r"\b(?:tel|tlf|ph|fon)[a-z]*[ .:)nor-]*(\(?\d[\d ()./-]{6,16}\d)"
+    r"|(\(?\b\d{3}[). -]+\d{3}[.-]\d{4}\b)"
 )
 
 

@@ -20,7 +20,7 @@ MIN_PLACE_NAME_LENGTH = 4
 def get_country_currency(country: str, day: date) -> str | None:
     """Return the country's own currency on `day`; during a changeover, the new one."""
     currencies: list[str] = get_territory_currencies(country, day)
-    own_currencies = [currency for currency in currencies if currency.startswith(country)]
+    own_currencies = [currency for currency in currencies if currency.startswith((country, "EUR"))]
     return next(reversed(own_currencies or currencies), None)
 
 

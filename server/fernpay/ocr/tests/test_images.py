@@ -1,17 +1,10 @@
-from io import BytesIO
-
 import pytest
 from django.core.files.base import ContentFile
 from PIL import ExifTags, Image
 
 from fernpay.core.tests.assertions import raises_domain_error
 from fernpay.ocr.images import load_image
-
-
-def encode_image(image, image_format, **options):
-    buffer = BytesIO()
-    image.save(buffer, image_format, **options)
-    return ContentFile(buffer.getvalue(), name="upload")
+from fernpay.ocr.tests.receipts import encode_image
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP", "HEIF"])
