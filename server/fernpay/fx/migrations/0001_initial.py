@@ -1,3 +1,6 @@
+import uuid
+
+import django.utils.timezone
 from django.db import migrations, models
 
 
@@ -7,6 +10,29 @@ class Migration(migrations.Migration):
     dependencies = []
 
     operations = [
+        migrations.CreateModel(
+            name="HeldRate",
+            fields=[
+                (
+                    "id",
+                    models.UUIDField(
+                        default=uuid.uuid4, editable=False, primary_key=True, serialize=False
+                    ),
+                ),
+                (
+                    "created_at",
+                    models.DateTimeField(default=django.utils.timezone.now, editable=False),
+                ),
+                ("currency", models.CharField(max_length=3, unique=True)),
+                ("rate", models.DecimalField(decimal_places=10, max_digits=20)),
+                ("previous_rate", models.DecimalField(decimal_places=10, max_digits=20, null=True)),
+                ("source", models.CharField(choices=[("wise", "Wise"), ("file", "Imported file")])),
+                ("fetched_at", models.DateTimeField()),
+            ],
+            options={
+                "abstract": False,
+            },
+        ),
         migrations.CreateModel(
             name="FxRate",
             fields=[
@@ -18,6 +44,13 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("fetched_at", models.DateTimeField()),
+                (
+                    "is_expiry_reported",
+                    models.BooleanField(
+                        default=False,
+                        help_text="The operator was told that this rate is about to go stale.",
+                    ),
+                ),
             ],
             options={
                 "verbose_name": "exchange rate",
