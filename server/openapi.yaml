@@ -3,6 +3,111 @@ info:
   title: Fernpay API
   version: 1.0.0
 paths:
+  /auto-withdrawal:
+    get:
+      operationId: getAutoWithdrawal
+      tags:
+      - auto_withdrawals
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AutoWithdrawal'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    put:
+      operationId: saveAutoWithdrawal
+      parameters:
+      - in: header
+        name: X-Step-Up-Token
+        schema:
+          type: string
+        description: A token from POST /session/step-up.
+        required: true
+      tags:
+      - auto_withdrawals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AutoWithdrawalTermsRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AutoWithdrawal'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: disableAutoWithdrawal
+      parameters:
+      - in: header
+        name: X-Step-Up-Token
+        schema:
+          type: string
+        description: A token from POST /session/step-up.
+        required: true
+      tags:
+      - auto_withdrawals
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AutoWithdrawal'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auto-withdrawal/runs:
+    get:
+      operationId: listAutoWithdrawalRuns
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - auto_withdrawals
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAutoWithdrawalRunList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /cards:
     get:
       operationId: listCards
@@ -2508,6 +2613,135 @@ components:
       - id
       - name
       - startDate
+    AutoWithdrawal:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        rule:
+          allOf:
+          - $ref: '#/components/schemas/AutoWithdrawalRule'
+          nullable: true
+          description: Null while it is off.
+        nextPremiumCents:
+          type: integer
+        lastPayCents:
+          type: integer
+          nullable: true
+        minimumCents:
+          type: integer
+      required:
+      - lastPayCents
+      - minimumCents
+      - nextPremiumCents
+      - rule
+    AutoWithdrawalRule:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        destination:
+          allOf:
+          - $ref: '#/components/schemas/Destination'
+          readOnly: true
+          nullable: true
+          description: Null after it is deleted.
+        mode:
+          enum:
+          - all
+          - percentage
+          - fixed
+          type: string
+          x-spec-enum-id: a64a8f5862500066
+          readOnly: true
+        percentage:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+          nullable: true
+        fixedCents:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - destination
+      - fixedCents
+      - mode
+      - percentage
+    AutoWithdrawalRun:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        credit:
+          allOf:
+          - $ref: '#/components/schemas/RunTransaction'
+          readOnly: true
+        withdrawal:
+          allOf:
+          - $ref: '#/components/schemas/RunTransaction'
+          readOnly: true
+          nullable: true
+          description: Null if the run was skipped.
+        reason:
+          type: string
+          readOnly: true
+          description: Why the run was skipped, or sent less than the rule asks for.
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - credit
+      - id
+      - reason
+      - withdrawal
+    AutoWithdrawalTermsRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case keys. DRF looks up `validate_<field>` by the camelCase
+        name, so validate a field of several words with a validator or in `validate`.
+      properties:
+        destinationId:
+          type: string
+          format: uuid
+        mode:
+          enum:
+          - all
+          - percentage
+          - fixed
+          type: string
+          x-spec-enum-id: a64a8f5862500066
+        percentage:
+          type: integer
+          nullable: true
+        fixedCents:
+          type: integer
+          maximum: 100000000000000
+          format: int64
+          nullable: true
+      required:
+      - destinationId
+      - mode
     Card:
       type: object
       description: Renders a model. Its fields are read-only, so the schema marks
@@ -4027,6 +4261,19 @@ components:
       - employerName
       - id
       - role
+    PaginatedAutoWithdrawalRunList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AutoWithdrawalRun'
+        next:
+          type: string
+          nullable: true
     PaginatedExpenseList:
       type: object
       required:
@@ -4730,6 +4977,41 @@ components:
       - date
       - fieldConfidence
       - merchant
+    RunTransaction:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        amountCents:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: -9223372036854775808
+          format: int64
+          readOnly: true
+          description: Negative for an outflow.
+        counterparty:
+          type: string
+          readOnly: true
+          description: 'Never personal data: the ledger outlives deletion.'
+        status:
+          enum:
+          - pending
+          - processing
+          - completed
+          - failed
+          - reversed
+          type: string
+          x-spec-enum-id: 79992b2df2999e63
+          readOnly: true
+      required:
+      - amountCents
+      - counterparty
+      - id
+      - status
     SalaryChange:
       type: object
       description: Renders a model. Its fields are read-only, so the schema marks

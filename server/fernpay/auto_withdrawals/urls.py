@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from fernpay.auto_withdrawals.views import AutoWithdrawalRunListView, AutoWithdrawalView
+
+urlpatterns = [
+    path("auto-withdrawal", AutoWithdrawalView.as_view()),
+    path("auto-withdrawal/runs", AutoWithdrawalRunListView.as_view()),
+]
