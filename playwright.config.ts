@@ -43,12 +43,14 @@ export default defineConfig({
       url: `${SERVER_URL}/dev/`,
       env: { DATABASE_URL: getTestDatabaseUrl(), SERVER_PORT },
       timeout: STARTUP_TIMEOUT_MS,
+      reuseExistingServer: !process.env.CI,
     },
     {
       command: `expo export dev --platform web && sirv dev/dist --single --quiet --port ${APP_PORT}`,
       url: APP_URL,
       env: { EXPO_OFFLINE: '1' },
       timeout: STARTUP_TIMEOUT_MS,
+      reuseExistingServer: !process.env.CI,
     },
   ],
 });

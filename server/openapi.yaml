@@ -763,6 +763,66 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /devices:
+    get:
+      operationId: listDevices
+      tags:
+      - users
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Device'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: signOutOtherDevices
+      tags:
+      - users
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /devices/{device_id}:
+    delete:
+      operationId: signOutDevice
+      parameters:
+      - in: path
+        name: device_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /earnings:
     get:
       operationId: listEarnings
@@ -3445,6 +3505,36 @@ components:
         address:
           type: string
           maxLength: 120
+    Device:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        deviceName:
+          type: string
+          readOnly: true
+          maxLength: 100
+        isCurrent:
+          type: boolean
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        lastUsedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - deviceName
+      - id
+      - isCurrent
+      - lastUsedAt
     EmailConfirmationRequest:
       type: object
       description: |-

@@ -7,6 +7,7 @@ TOOL_MODULES = [
     "payroll",
     "payouts",
     "card_terminal",
+    "deletions",
     "mailbox",
     "periodic_tasks",
 ]

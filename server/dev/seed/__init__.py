@@ -4,12 +4,21 @@ import time_machine
 from django.db import transaction
 from django.utils import timezone
 
-from dev.seed import cards, contracts, expenses, insurance, payroll, timeoff, withdrawals
+from dev.seed import (
+    cards,
+    contracts,
+    expenses,
+    insurance,
+    notifications,
+    payroll,
+    timeoff,
+    withdrawals,
+)
 from dev.seed.rates import store_sample_rates
 from dev.seed.scenario import create_scenario
 from fernpay.contracts.models import Employer
 
-FEATURES = [contracts, payroll, withdrawals, cards, expenses, timeoff, insurance]
+FEATURES = [contracts, payroll, withdrawals, cards, expenses, timeoff, insurance, notifications]
 
 
 @transaction.atomic

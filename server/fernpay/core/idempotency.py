@@ -20,7 +20,7 @@ from fernpay.core.errors import DomainError
 from fernpay.core.models import IdempotencyRecord
 
 ResultT = TypeVar("ResultT")
-ViewMethod = Callable[..., Response]
+ViewMethod = Callable[..., Any]
 
 MAX_KEY_LENGTH = 100
 IDEMPOTENCY_KEY_PARAMETER = OpenApiParameter(

@@ -30,6 +30,7 @@
       <a href="/dev/">Logins</a>
       <a href="/dev/payouts">Payouts</a>
       <a href="/dev/terminal">Card terminal</a>
+      <a href="/dev/deletions">Deletions</a>
       <a href="/dev/mail">Mail</a>
       <a href="/dev/tasks">Periodic tasks</a>
     </nav>

@@ -26,6 +26,11 @@
       .secondary { color: #526b5d; }
       .panel { margin: 14pt 0; padding: 12pt 14pt; border-radius: 9pt; background: #edf6ee; }
       .figure { font-size: 20pt; font-weight: 700; color: #033921; }
+      .fixed, .facts { table-layout: fixed; }
+      .fixed .amount { width: 84pt; }
+      .facts th { width: 100pt; }
+      .compact { font-size: 9pt; }
+      .compact th, .compact td { padding-top: 3pt; padding-bottom: 3pt; }
     </style>
   </head>
   <body>
