@@ -19,6 +19,25 @@ Details = dict[str, Any]
 INVISIBLE_CATEGORIES = {"Cc", "Cf"}
 SEPARATOR_PATTERN = re.compile(r"[-\u2010-\u2015./:]")
 
+DETAIL_LABELS: dict[str, dict[str, str]] = {
+    DestinationType.BANK: {
+        "holder_name": "Account holder",
+        "iban": "IBAN",
+        "account_number": "Account number",
+        "bank_code": "Bank code",
+        "line1": "Address line 1",
+        "line2": "Address line 2",
+        "city": "City",
+        "region": "Region",
+        "postal_code": "Postal code",
+        "country": "Country",
+    },
+    DestinationType.WISE: {"holder_name": "Account holder", "email": "Email"},
+    DestinationType.PAYPAL: {"email": "Email"},
+    DestinationType.PAYONEER: {"email": "Email"},
+    DestinationType.CRYPTO: {"network": "Network", "address": "Wallet address"},
+}
+
 
 class InvalidDetailError(DomainError):
     def __init__(self, name: str, reason: str) -> None:
@@ -57,6 +76,12 @@ def summarize_details(details: Details) -> str:
         return f"{details['iban'][:2]} •••• {details['iban'][-4:]}"
     account_number = details["account_number"]
     return f"•••• {account_number[-min(4, len(account_number) // 2) :]}"
+
+
+def label_details(destination_type: str, details: Details) -> dict[str, str]:
+    """Return the unmasked details by label. Destinations of one type have the same labels."""
+    values = details | details.get("holder_address", {})
+    return {label: values.get(name, "") for name, label in DETAIL_LABELS[destination_type].items()}
 
 
 def _normalize_holder_name(details: Details) -> str:

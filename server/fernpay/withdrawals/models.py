@@ -99,6 +99,10 @@ class Withdrawal(BaseModel):
         PayoutBatch, null=True, on_delete=models.PROTECT, related_name="withdrawals"
     )
     provider_payout_id = models.CharField(blank=True)
+    provider_status = models.CharField(blank=True, help_text="The last one, in its own words.")
+    provider_confirmation = models.CharField(
+        max_length=200, blank=True, help_text="The evidence on which the operator settled it."
+    )
     attempt_count = models.PositiveIntegerField(default=0, help_text="Submissions started.")
     first_attempt_at = models.DateTimeField(null=True)
     next_call_at = models.DateTimeField(
@@ -127,6 +131,9 @@ class Withdrawal(BaseModel):
                 condition=Q(next_call_at__isnull=False),
                 name="withdrawal_next_call",
             ),
+            models.Index(
+                fields=["review_reason"], condition=~Q(review_reason=""), name="withdrawal_review"
+            ),
         ]
         constraints = [
             models.CheckConstraint(
@@ -140,8 +147,9 @@ class Withdrawal(BaseModel):
                 name="withdrawal_return_within_source",
             ),
             models.CheckConstraint(
-                condition=Q(batch=None) | Q(provider=Provider.OPERATOR),
-                name="withdrawal_batch_only_for_operator",
+                condition=Q(provider=Provider.OPERATOR, provider_payout_id="")
+                | (~Q(provider=Provider.OPERATOR) & Q(batch=None)),
+                name="withdrawal_has_one_payer",
             ),
         ]
 

@@ -200,6 +200,18 @@ class Migration(migrations.Migration):
                 ),
                 ("provider_payout_id", models.CharField(blank=True)),
                 (
+                    "provider_status",
+                    models.CharField(blank=True, help_text="The last one, in its own words."),
+                ),
+                (
+                    "provider_confirmation",
+                    models.CharField(
+                        blank=True,
+                        help_text="The evidence on which the operator settled it.",
+                        max_length=200,
+                    ),
+                ),
+                (
                     "attempt_count",
                     models.PositiveIntegerField(default=0, help_text="Submissions started."),
                 ),
@@ -292,6 +304,11 @@ class Migration(migrations.Migration):
                         fields=["state", "next_call_at"],
                         name="withdrawal_next_call",
                     ),
+                    models.Index(
+                        condition=models.Q(("review_reason", ""), _negated=True),
+                        fields=["review_reason"],
+                        name="withdrawal_review",
+                    ),
                 ],
                 "constraints": [
                     models.CheckConstraint(
@@ -311,9 +328,13 @@ class Migration(migrations.Migration):
                     ),
                     models.CheckConstraint(
                         condition=models.Q(
-                            ("batch", None), ("provider", "operator"), _connector="OR"
+                            models.Q(("provider", "operator"), ("provider_payout_id", "")),
+                            models.Q(
+                                models.Q(("provider", "operator"), _negated=True), ("batch", None)
+                            ),
+                            _connector="OR",
                         ),
-                        name="withdrawal_batch_only_for_operator",
+                        name="withdrawal_has_one_payer",
                     ),
                 ],
             },

@@ -1,18 +1,20 @@
-from django.conf import settings
 from django.db.transaction import atomic
 from django.utils import timezone
 
+from fernpay.core.background import enqueue_on_commit
 from fernpay.core.errors import DomainError
 from fernpay.ledger.accounts import lock_wallet
 from fernpay.ledger.models import Transaction, TransactionStatus, TransactionType, Transfer
 from fernpay.ledger.services import create_transactions, post_transfers
+from fernpay.notifications.services import notify
 from fernpay.users.models import User
 from fernpay.withdrawals.choices import DestinationType, Provider
 from fernpay.withdrawals.models import Destination, Withdrawal
-from fernpay.withdrawals.notices import notify_confirmed
+from fernpay.withdrawals.notices import build_confirmation_notice
 from fernpay.withdrawals.references import generate_reference
 from fernpay.withdrawals.services.destinations import lock_destination
 from fernpay.withdrawals.services.quotes import Quote, check_not_suspended, create_closing_quote
+from fernpay.withdrawals.tasks import submit_payout
 
 
 @atomic
@@ -30,8 +32,7 @@ def create_withdrawal(*, user: User, quote: Quote) -> Withdrawal:
         raise DomainError(
             "destination_changed", "This destination was edited. Get a new quote to continue."
         )
-    provider = Provider(settings.PAYOUT_PROVIDERS.get(destination.type, Provider.OPERATOR))
-    return _record_withdrawal(user, destination, quote, provider)
+    return _record_withdrawal(user, destination, quote, get_configured_provider(destination.type))
 
 
 @atomic
@@ -64,7 +65,9 @@ def _record_withdrawal(
         provider=provider,
         next_call_at=None if provider == Provider.OPERATOR else timezone.now(),
     )
-    notify_confirmed(withdrawal)
+    notify(build_confirmation_notice(withdrawal))
+    if provider != Provider.OPERATOR:
+        enqueue_on_commit(submit_payout, withdrawal.id)
     return withdrawal
 
 

@@ -1,0 +1,1 @@
+"""Fake payout providers, which follow the published behaviour of PayPal and Wise over HTTP."""
