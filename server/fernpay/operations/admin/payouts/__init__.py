@@ -1,0 +1,1 @@
+from fernpay.operations.admin.payouts import pages  # noqa: F401
