@@ -9,7 +9,7 @@ from eth_utils.address import (
 
 from fernpay.withdrawals.choices import CryptoNetwork
 
-NETWORKS_BY_CURRENCY = {
+NETWORKS_BY_CURRENCY: dict[str, list[CryptoNetwork]] = {
     "USDC": [network for network in CryptoNetwork if network != CryptoNetwork.TRON],
     "USDT": [
         CryptoNetwork.ETHEREUM,

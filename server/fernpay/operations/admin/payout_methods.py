@@ -107,7 +107,8 @@ class PayoutMethodAdmin(ServiceAdmin):
             )
             message = (
                 f"Changed {updated} withdrawals. Fee: {format_fee(updated)}. "
-                f"Arrival: {format_business_days(updated)}. Currencies: {count_currencies(updated)}."
+                f"Arrival: {format_business_days(updated)}. "
+                f"Currencies: {count_currencies(updated)}."
             )
             return ActionResult(updated, message)
 

@@ -38,8 +38,9 @@ class Failed:
 
 
 def lock_withdrawals(withdrawals: QuerySet[Withdrawal]) -> list[Withdrawal]:
-    # Lock the destinations first, as delete_destination does, to prevent deadlocks.
-    destinations = Destination.objects.filter(id__in=withdrawals.values("destination_id"))
+    # A refusal updates the worker's destinations, and deleting a destination updates its
+    # withdrawals. Both lock destinations first, to prevent deadlocks.
+    destinations = Destination.objects.filter(user_id__in=withdrawals.values("user_id"))
     list(destinations.order_by("id").select_for_update(no_key=True).values_list("id"))
     return list(
         withdrawals.order_by("id")

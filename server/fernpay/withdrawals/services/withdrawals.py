@@ -11,6 +11,7 @@ from fernpay.users.models import User
 from fernpay.withdrawals.choices import DestinationType, Provider
 from fernpay.withdrawals.models import Destination, Withdrawal
 from fernpay.withdrawals.notices import build_confirmation_notice
+from fernpay.withdrawals.providers.registry import get_configured_provider
 from fernpay.withdrawals.references import generate_reference
 from fernpay.withdrawals.services.destinations import lock_destination
 from fernpay.withdrawals.services.quotes import Quote, check_not_suspended, create_closing_quote

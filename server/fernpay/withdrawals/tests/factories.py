@@ -2,6 +2,11 @@ from fernpay.fx.services import find_rate
 from fernpay.fx.tests.factories import set_rates
 from fernpay.withdrawals.services.destinations import create_destination
 from fernpay.withdrawals.services.quotes import create_quote
+from fernpay.withdrawals.services.settlement import (
+    complete_withdrawal,
+    fail_withdrawal,
+    return_withdrawal,
+)
 from fernpay.withdrawals.services.withdrawals import create_withdrawal
 
 HOLDER = {
@@ -50,3 +55,17 @@ def withdraw_funds(user, source_cents=10_000, *, destination=None, **destination
     """Create a processing withdrawal, by default to a new Wise destination in EUR."""
     destination = destination or add_destination(user, **destination_fields)
     return create_withdrawal(user=user, quote=quote_destination(destination, source_cents))
+
+
+def pay_payout(withdrawal):
+    return complete_withdrawal(withdrawal_id=withdrawal.id, payout_reference="WIRE-1")
+
+
+def fail_payout(withdrawal, failure_code="invalid_details"):
+    return fail_withdrawal(withdrawal_id=withdrawal.id, failure_code=failure_code)
+
+
+def return_payout(withdrawal, returned_cents):
+    return return_withdrawal(
+        withdrawal_id=withdrawal.id, returned_cents=returned_cents, failure_code="account_closed"
+    )
