@@ -36,7 +36,7 @@ def test_mailed_token_links_waiting_contract(api_client, worker, mailed_token):
 def test_opening_link_only_offers_to_open_app(client, worker, mailed_token):
     response = client.get("/confirm-email", {"token": mailed_token})
 
-    assert f'href="fernpay://confirm-email?token={mailed_token}"' in response.text
+    assert f'href="fernpay://confirm-email/{mailed_token}"' in response.text
     assert not worker.contracts.exists()
 
 

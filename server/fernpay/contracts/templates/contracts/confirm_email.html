@@ -23,7 +23,7 @@
       <img src="{% static 'core/icon.svg' %}" alt="Fernpay" width="56" height="56">
       <h1>Finish in the app</h1>
       <p>Fernpay confirms your address on the phone where you’re signed in.</p>
-      <a href="fernpay://confirm-email?token={{ request.GET.token|urlencode:'' }}">Open Fernpay</a>
+      <a href="fernpay://confirm-email/{{ request.GET.token|urlencode:'' }}">Open Fernpay</a>
       <p>On a computer? Open the same email on your phone instead.</p>
     </main>
   </body>

@@ -31,7 +31,7 @@
   {% with allowances=contract.allowances.all %}
     {% if allowances %}
       <h2>Allowances</h2>
-      <table>
+      <table style="table-layout: fixed">
         {% for allowance in allowances %}
           <tr>
             <td style="width: 30%">{{ allowance.name }}</td>
