@@ -2,11 +2,12 @@ import { useEffect } from 'react';
 
 import { clearPersistedCache } from '@/api/queryCache';
 import { useServices } from '@/services';
+import { DOWNLOAD_DIRECTORY } from '@/services/files';
 import { DEVICE_SECRET_KEY, SESSION_KEY, useAuthStore } from '@/store/auth.store';
 
 /** Stores the session, and clears credentials and cached data when it ends. Drafts stay. */
 export function SessionStorageListener(): null {
-  const { secureStorage } = useServices();
+  const { files, secureStorage } = useServices();
 
   useEffect(
     () =>
@@ -17,9 +18,10 @@ export function SessionStorageListener(): null {
           void secureStorage.removeItem(SESSION_KEY);
           void secureStorage.removeItem(DEVICE_SECRET_KEY);
           void clearPersistedCache(previousSession.userId);
+          void files.deleteDirectory(DOWNLOAD_DIRECTORY);
         }
       }),
-    [secureStorage],
+    [files, secureStorage],
   );
 
   return null;

@@ -1,3 +1,0 @@
-import type { PdfViewerService } from '@/services/pdfViewer';
-
-export const nativePdfViewerService: PdfViewerService = {};

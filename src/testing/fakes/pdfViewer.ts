@@ -1,5 +1,0 @@
-import type { PdfViewerService } from '@/services/pdfViewer';
-
-export function createFakePdfViewerService(): PdfViewerService {
-  return {};
-}
