@@ -15,12 +15,13 @@ from fernpay.ocr.layout import Line
 from fernpay.ocr.text import fold_text
 
 SIGN = r"[$£¥円元\u20a0-\u20bf]"
-MARK = rf"(?<![a-z])(?:[a-z]{{0,2}}{SIGN}|s/|[a-z]{{2,4}}(?![a-z]))|{SIGN}"
+MARK = rf"(?<![a-z])(?:[a-z]{{0,2}}{SIGN}|s/|[a-z]{{2,5}}(?![a-z]))|{SIGN}"
 MARK_BESIDE_NUMBER = re.compile(rf"({MARK})(?=[.:) ]*-?\d)|(?<=\d) *({MARK})")
 FORMATTED_PRICE = re.compile(r"\d[.,]\d{2}")
 # ISO codes that are also words, units or company forms. They count only beside a total.
 WORD_LIKE_CODE = re.compile("ALL|AMD|BAM|BHD|BOB|CUP|GEL|KGS|MAD|MOP|PEN|RUB|SOS|SVC|TOP|TRY")
 TOTAL_MARK_WEIGHT = 3
+CODE_BY_SPELLING = {"£": "GBP", "euro": "EUR", "euros": "EUR"}
 # Spellings on receipts that CLDR does not list.
 COUNTRIES_BY_INFORMAL_SYMBOL = {
     "円": "JP",
@@ -43,8 +44,9 @@ def find_currency_marks(lines: list[Line]) -> list[str]:
     for line in lines:
         is_total = classify_label(line.folded_text) in (Role.PAYABLE, Role.TOTAL)
         has_price = FORMATTED_PRICE.search(line.text)
-        for match in MARK_BESIDE_NUMBER.finditer(re.sub(r"\beuros?\b", "eur", line.folded_text)):
-            mark = match[1] or match[2]
+        for match in MARK_BESIDE_NUMBER.finditer(line.folded_text):
+            spelling = match[1] or match[2]
+            mark = CODE_BY_SPELLING.get(spelling, spelling)
             if mark.upper() in get_currencies():
                 mark = mark.upper()
             elif not get_mark_countries(mark):

@@ -21,11 +21,14 @@ from fernpay.ocr.text import compile_keywords, fold_text, load_keyword_file
 END = r"(?:(?=\d\d:\d\d)|(?![\d:]))"
 YEAR = rf"(?P<year>20\d\d|\d\d){END}"
 NUMERIC_DATE = re.compile(
-    rf"(?<!\d)(?<!\d[./-])(20\d\d|\d\d?) ?([./-]) ?(\d\d?) ?\2 ?(20\d\d|\d\d?){END}(?![/-]\d+[/-])"
+    r"(?<!\d)(?<!\d[./-])(20\d\d|\d\d?) ?([./-]) ?(\d\d?) ?\2 ?"
+    rf"(20\d\d(?=\d[a-z])|(?:20\d\d|\d\d?){END})(?![/-]\d+[/-])"
 )
+MISREAD_DOTTED_DATE = re.compile(r"\b(\d\d)[., ](\d\d)[., ](20\d\d)\b")
 CJK_DATE = re.compile(r"(令和|平成)? *(\d{1,4}) *年 *(\d\d?) *月 *(\d\d?)")
 YEAR_OFFSET_BY_ERA = {"令和": 2018, "平成": 1988}
-MONTH = r"(?P<month>[^\W\d_]{3,})"
+# A digit before the letters is a misread first letter.
+MONTH = r"(?P<month>\d?[^\W\d_]{3,})"
 DAY = r"(?P<day>\d\d?)(?:st|nd|rd|th|er)?"
 NAMED_MONTH_DATES = [
     re.compile(rf"(?<![\d:]){DAY}[ ./-]*(?:de )?{MONTH}[ .,/'-]*(?:del? )?{YEAR}"),
@@ -73,6 +76,7 @@ def _score_line(line: Line) -> float:
 
 def _find_dates(text: str, order: str) -> Iterator[list[date]]:
     """Yield the possible readings of each date in `text`, the most probable first."""
+    text = MISREAD_DOTTED_DATE.sub(r"\1.\2.\3", text)
     for first, separator, second, third in NUMERIC_DATE.findall(text):
         readings = []
         for candidate_order in _list_orders(first, separator, order):
