@@ -44,6 +44,8 @@ WORKER_TABLES = [
     WorkerTable("transaction_events", "ledger.TransactionEvent", "transaction__wallet__user"),
     WorkerTable("destinations", "withdrawals.Destination"),
     WorkerTable("withdrawals", "withdrawals.Withdrawal", secret_fields=("review_reason",)),
+    WorkerTable("auto_withdrawal", "auto_withdrawals.AutoWithdrawalRule"),
+    WorkerTable("auto_withdrawal_runs", "auto_withdrawals.AutoWithdrawalRun"),
     WorkerTable(
         "cards", "cards.Card", secret_fields=("number", "number_hash", "last4", "pin_hash")
     ),
