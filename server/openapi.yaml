@@ -2400,6 +2400,11 @@ paths:
     get:
       operationId: listTransactions
       parameters:
+      - in: query
+        name: cardId
+        schema:
+          type: string
+          format: uuid
       - name: cursor
         required: false
         in: query
@@ -2992,6 +2997,25 @@ components:
       properties:
         address:
           $ref: '#/components/schemas/AddressRequest'
+    CardSpendSummary:
+      type: object
+      description: Renders a model. Its fields are read-only, so the schema marks
+        each as always present.
+      properties:
+        cardLast4:
+          type: string
+          readOnly: true
+        rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,12})?$
+          readOnly: true
+          nullable: true
+          description: Units of `currency` per USD. The capture and the refunds use
+            it too.
+      required:
+      - cardLast4
+      - rate
     ClosingEstimate:
       type: object
       description: |-
@@ -5480,11 +5504,29 @@ components:
           format: date-time
           readOnly: true
           nullable: true
+        feeCents:
+          type: integer
+          readOnly: true
         timeline:
           type: array
           items:
             $ref: '#/components/schemas/TimelineStep'
           readOnly: true
+        withdrawal:
+          allOf:
+          - $ref: '#/components/schemas/Withdrawal'
+          readOnly: true
+          nullable: true
+        cardSpend:
+          allOf:
+          - $ref: '#/components/schemas/CardSpendSummary'
+          readOnly: true
+          nullable: true
+        payslipId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
         original:
           allOf:
           - $ref: '#/components/schemas/Transaction'
@@ -5497,19 +5539,23 @@ components:
           readOnly: true
       required:
       - amountCents
+      - cardSpend
       - counterparty
       - createdAt
       - failureReason
+      - feeCents
       - foreignAmount
       - foreignCurrency
       - id
       - original
+      - payslipId
       - refunds
       - settledAt
       - status
       - statusText
       - timeline
       - type
+      - withdrawal
     UnmaskedDestination:
       type: object
       description: Renders a model. Its fields are read-only, so the schema marks

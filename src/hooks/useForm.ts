@@ -51,9 +51,10 @@ export function useForm<Values extends FormikValues>({
   }
 
   function bindField(path: string): FieldBinding {
+    const isTouched = formik.submitCount > 0 || getIn(formik.touched, path);
     return {
       value: getIn(formik.values, path) ?? '',
-      error: (getIn(formik.touched, path) && getIn(formik.errors, path)) || getServerError(path),
+      error: (isTouched && getIn(formik.errors, path)) || getServerError(path),
       onChange: (value) => void formik.setFieldValue(path, value),
       onBlur: () => void formik.setFieldTouched(path),
     };

@@ -4,12 +4,14 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from fernpay.activity.timeline import StepState, build_timeline
+from fernpay.cards.models import CardSpend
 from fernpay.contracts.models import Contract
 from fernpay.core.currencies import USD
 from fernpay.core.money import to_decimal
 from fernpay.core.serializers import CamelCaseSerializer, OutputSerializer
 from fernpay.ledger.models import Transaction, Wallet
 from fernpay.ledger.status_text import get_status_text
+from fernpay.withdrawals.serializers import WithdrawalSerializer
 
 
 class WalletSerializer(OutputSerializer[Wallet]):
@@ -56,13 +58,37 @@ class TimelineStepSerializer(CamelCaseSerializer):
     expected_on = serializers.DateField(allow_null=True)
 
 
+class CardSpendSummarySerializer(OutputSerializer[CardSpend]):
+    card_last4 = serializers.CharField(source="card.last4")
+
+    class Meta:
+        model = CardSpend
+        fields = ["card_last4", "rate"]
+
+
 class TransactionDetailSerializer(TransactionSerializer):
+    fee_cents = serializers.SerializerMethodField()
+    withdrawal = WithdrawalSerializer(allow_null=True)
+    card_spend = CardSpendSummarySerializer(allow_null=True)
+    payslip_id = serializers.UUIDField(source="payslip.id", allow_null=True)
     timeline = serializers.SerializerMethodField()
     original = TransactionSerializer(allow_null=True)
     refunds = TransactionSerializer(many=True)
 
     class Meta(TransactionSerializer.Meta):
-        fields = [*TransactionSerializer.Meta.fields, "timeline", "original", "refunds"]
+        fields = [
+            *TransactionSerializer.Meta.fields,
+            "fee_cents",
+            "timeline",
+            "withdrawal",
+            "card_spend",
+            "payslip_id",
+            "original",
+            "refunds",
+        ]
+
+    def get_fee_cents(self, transaction: Transaction) -> int:
+        return transaction.withdrawal.fee_cents if hasattr(transaction, "withdrawal") else 0
 
     @extend_schema_field(TimelineStepSerializer(many=True))
     def get_timeline(self, transaction: Transaction) -> Any:

@@ -41,6 +41,8 @@ class TransactionListView(ListAPIView[Transaction]):
 class TransactionDetailView(APIView):
     @extend_schema(operation_id="getTransaction", responses=TransactionDetailSerializer)
     def get(self, request: Request, transaction_id: UUID) -> Response:
-        transactions = Transaction.objects.filter(wallet__user=get_user(request))
-        transaction = get_object_or_404(transactions.select_related("original"), id=transaction_id)
+        transactions = Transaction.objects.filter(wallet__user=get_user(request)).select_related(
+            "original", "withdrawal__user", "card_spend__card", "payslip"
+        )
+        transaction = get_object_or_404(transactions, id=transaction_id)
         return Response(TransactionDetailSerializer(transaction).data)

@@ -1,6 +1,5 @@
 from typing import TypedDict, Unpack
 
-from fernpay.core.errors import DomainError
 from fernpay.users.models import User
 
 
@@ -21,8 +20,3 @@ def set_suspension(*, user: User, reason: str) -> None:
     """Suspend the withdrawals and card spends of `user`. An empty `reason` lifts the suspension."""
     user.suspension_reason = reason
     user.save(update_fields=["suspension_reason"])
-
-
-def check_not_suspended(*, user: User) -> None:
-    if user.suspension_reason:
-        raise DomainError("account_suspended", f"Your account is paused: {user.suspension_reason}")

@@ -18,7 +18,7 @@ export function createEmptyAddress(
 
 /** Checks the fields that every country has. The server checks region and postal code. */
 export function createAddressSchema(): AnyObjectSchema {
-  const requiredText = string().trim().required(translate('address.required'));
+  const requiredText = string().trim().required(translate('required'));
   return object({ country: requiredText, line1: requiredText, city: requiredText });
 }
 

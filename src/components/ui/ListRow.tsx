@@ -20,6 +20,8 @@ export interface ListRowProps {
   trailing?: ReactNode;
   hasChevron?: boolean;
   onPress?: () => void;
+  /** Further lines below the subtitle. */
+  children?: ReactNode;
 }
 
 export function ListRow({
@@ -31,6 +33,7 @@ export function ListRow({
   trailing,
   hasChevron,
   onPress,
+  children,
 }: ListRowProps): ReactNode {
   const content = (
     <Row style={styles.row}>
@@ -44,6 +47,7 @@ export function ListRow({
             {subtitle}
           </Typography>
         ) : null}
+        {children}
       </Stack>
       {trailing ? (
         <Stack gap="none" align="flex-end" style={styles.trailing}>
