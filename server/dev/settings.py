@@ -46,12 +46,8 @@ CELERY_TASK_DEFAULT_QUEUE = DATABASE_NAME
 CHANNEL_LAYERS: dict[str, Any] = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 if REDIS_URL:
     CHANNEL_LAYERS["default"] = {
-        "BACKEND": "channels_redis.core.RedisChannelLayer",
-        "CONFIG": {
-            "hosts": [REDIS_URL],
-            "prefix": DATABASE_NAME,
-            "capacity": base.CHANNEL_CAPACITY,
-        },
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+        "CONFIG": {"hosts": [REDIS_URL], "prefix": DATABASE_NAME},
     }
 
 LOGGING = {

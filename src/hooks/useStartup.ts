@@ -17,7 +17,10 @@ export function useStartup(config: AppConfig, services: Services): boolean {
     setApiUrl(config.apiUrl);
     // After a failure the app still starts: with system fonts, default preferences or signed out.
     void Promise.allSettled([
-      Font.loadAsync(fontSources),
+      Font.loadAsync({
+        ...fontSources,
+        Ionicons: require('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf'),
+      }),
       usePreferencesStore.persist.rehydrate(),
       restoreSession(services.secureStorage),
     ]).then(() => setIsReady(true));

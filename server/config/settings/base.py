@@ -110,9 +110,8 @@ CELERY_TASK_IGNORE_RESULT = True
 # A request does not wait for an unavailable broker: periodic tasks pick up the pending rows.
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {"socket_connect_timeout": 1, "max_retries": 0}
-
-# All sockets of a process share one queue, which a payroll run fills in a burst.
-CHANNEL_CAPACITY = 10_000
+# A worker waits for the broker however long an outage lasts.
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 
 EMAIL_TIMEOUT = 10
 
