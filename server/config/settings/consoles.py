@@ -3,7 +3,10 @@
 from typing import Any
 
 from django.templatetags.static import static
+from django.urls import reverse_lazy
 from django.utils.functional import lazy
+
+from config.settings import api
 
 _get_static_url = lazy(static, str)
 
@@ -20,6 +23,12 @@ _BRANDING: dict[str, Any] = {
     "STYLES": [
         _get_static_url(f"core/consoles/{name}.css") for name in ["theme", "page", "sections"]
     ],
+    "ACCOUNT": {
+        "navigation": [
+            {"title": "Change password", "link": reverse_lazy("account_change_password")},
+            {"title": "Authenticator and codes", "link": reverse_lazy("mfa_index")},
+        ],
+    },
     "BORDER_RADIUS": "12px",
     "COLORS": {
         # The light theme uses the pale green end of this scale, and the dark theme the navy end.
@@ -66,6 +75,36 @@ UNFOLD_OPERATIONS = {
     "SIDEBAR": {"navigation": "fernpay.operations.navigation.get_navigation"},
 }
 
+AUTHENTICATION_BACKENDS = ["allauth.account.auth_backends.AuthenticationBackend"]
+AUTH_PASSWORD_VALIDATORS = [
+    {
+        "NAME": "django.contrib.auth.password_validation.MinimumLengthValidator",
+        "OPTIONS": {"min_length": 12},
+    },
+    {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
+    {"NAME": "django.contrib.auth.password_validation.NumericPasswordValidator"},
+    {"NAME": "django.contrib.auth.password_validation.UserAttributeSimilarityValidator"},
+]
+LOGIN_URL = "account_login"
+LOGOUT_REDIRECT_URL = "account_login"
+SESSION_COOKIE_AGE = 12 * 60 * 60
+
+ALLAUTH_TRUSTED_PROXY_COUNT = api.REST_FRAMEWORK["NUM_PROXIES"]
+
+ACCOUNT_ADAPTER = "fernpay.authentication.staff.adapters.AccountAdapter"
 ACCOUNT_USER_MODEL_USERNAME_FIELD = None
 ACCOUNT_LOGIN_METHODS = {"email"}
 ACCOUNT_SIGNUP_FIELDS = ["email*", "password1*", "password2*"]
+ACCOUNT_SESSION_REMEMBER = True
+ACCOUNT_LOGIN_ON_PASSWORD_RESET = True
+ACCOUNT_RATE_LIMITS = {"login_failed": "10/m/ip,5/15m/key"}
+ACCOUNT_EMAIL_NOTIFICATIONS = True
+ACCOUNT_EMAIL_SUBJECT_PREFIX = ""
+ACCOUNT_EMAIL_UNKNOWN_ACCOUNTS = False
+# A password can only be set from a link that was mailed to the address, which verifies it.
+ACCOUNT_EMAIL_VERIFICATION = "none"
+MFA_ALLOW_UNVERIFIED_EMAIL = True
+
+MFA_ADAPTER = "fernpay.authentication.staff.adapters.MFAAdapter"
+MFA_TOTP_ISSUER = "Fernpay"
+MFA_TOTP_TOLERANCE = 1

@@ -5,6 +5,7 @@ from django.urls import path
 from django.views.decorators.http import require_POST
 
 from dev.accounts import WORKER_ACCOUNTS
+from fernpay.authentication.staff.second_factor import record_second_factor
 from fernpay.users.models import StaffUser
 
 
@@ -20,7 +21,8 @@ def show_index(request: HttpRequest) -> HttpResponse:
 @require_POST
 def sign_in_to_console(request: HttpRequest) -> HttpResponse:
     staff_user = get_object_or_404(StaffUser, email=request.POST.get("email"))
-    login(request, staff_user, backend="django.contrib.auth.backends.ModelBackend")
+    login(request, staff_user)
+    record_second_factor(request.session)
     return redirect("operations:index" if staff_user.is_operator else "console:index")
 
 

@@ -2,18 +2,18 @@ from typing import Any, cast
 
 from django.db.models import QuerySet
 from django.http import HttpRequest
-from unfold.sites import UnfoldAdminSite
 
+from fernpay.authentication.staff.site import StaffSite
 from fernpay.contracts.models import Employer
 from fernpay.core.consoles.admin import ServiceAdmin
 from fernpay.users.models import StaffUser
 
 
-class ConsoleSite(UnfoldAdminSite):
+class ConsoleSite(StaffSite):
     settings_name = "UNFOLD_CONSOLE"
 
     def has_permission(self, request: HttpRequest) -> bool:
-        return request.user.is_active and hasattr(request.user, "membership")
+        return super().has_permission(request) and hasattr(request.user, "membership")
 
 
 console_site = ConsoleSite(name="console")

@@ -1,12 +1,16 @@
+from typing import cast
+
 from django.http import HttpRequest
-from unfold.sites import UnfoldAdminSite
+
+from fernpay.authentication.staff.site import StaffSite
+from fernpay.users.models import StaffUser
 
 
-class OperationsSite(UnfoldAdminSite):
+class OperationsSite(StaffSite):
     settings_name = "UNFOLD_OPERATIONS"
 
     def has_permission(self, request: HttpRequest) -> bool:
-        return request.user.is_authenticated and request.user.is_active and request.user.is_operator
+        return super().has_permission(request) and cast(StaffUser, request.user).is_operator
 
 
 operations_site = OperationsSite(name="operations")

@@ -51,6 +51,19 @@ class ServiceAdmin(ModelAdmin):
         """Return what the list page shows above its table."""
         return []
 
+    def is_action_available(self, request: HttpRequest, instance: Any, name: str, /) -> bool:
+        """Return whether the detail page offers the action method `name` for `instance`."""
+        return True
+
+    def get_actions_detail(self, request: HttpRequest, object_id: Any) -> list[Any]:
+        instance = self.get_object_or_404(request, object_id)
+        actions: list[Any] = super().get_actions_detail(request, object_id)
+        return [
+            action
+            for action in actions
+            if self.is_action_available(request, instance, action.method.__name__)
+        ]
+
     def changelist_view(self, request: HttpRequest, extra_context: Any = None) -> Any:
         context = {"title": self.get_list_link().label, "sections": self.get_list_sections(request)}
         return super().changelist_view(request, context | (extra_context or {}))

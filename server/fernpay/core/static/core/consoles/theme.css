@@ -19,6 +19,7 @@
   --primary: light-dark(#033921, #6ee7b7);
   --on-primary: light-dark(#ffffff, #032417);
   --link: light-dark(#075331, #6ee7b7);
+  --danger: light-dark(#991b1b, #fca5a5);
   --chart: light-dark(#087347, #34d399);
   --brand: light-dark(#033921, #07472c);
   --on-brand: #ffffff;
@@ -45,7 +46,7 @@
 
 .tone-danger {
   background: light-dark(#fee2e2, #461a1f);
-  color: light-dark(#991b1b, #fca5a5);
+  color: var(--danger);
 }
 
 .tone-info {
