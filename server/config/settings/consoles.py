@@ -65,6 +65,7 @@ UNFOLD_CONSOLE = {
     **_BRANDING,
     "SITE_TITLE": "Fernpay for employers",
     "SITE_SUBHEADER": "Employer console",
+    "DASHBOARD_CALLBACK": "fernpay.console.dashboard.add_dashboard_context",
     "SIDEBAR": {"navigation": "fernpay.console.navigation.get_navigation"},
 }
 
@@ -72,6 +73,7 @@ UNFOLD_OPERATIONS = {
     **_BRANDING,
     "SITE_TITLE": "Fernpay operations",
     "SITE_SUBHEADER": "Operations",
+    "DASHBOARD_CALLBACK": "fernpay.operations.dashboard.add_dashboard_context",
     "SIDEBAR": {"navigation": "fernpay.operations.navigation.get_navigation"},
 }
 

@@ -9,7 +9,7 @@ from django.db.models import Model
 from django.http import Http404, HttpRequest, HttpResponse
 from django.shortcuts import redirect
 from django.template.response import TemplateResponse
-from django.urls import reverse
+from django.urls import URLPattern, path, reverse
 from django.utils.text import capfirst
 from unfold.admin import ModelAdmin
 
@@ -35,6 +35,8 @@ class ServiceAdmin(ModelAdmin):
     list_description = ""
     empty_title = "Nothing here yet"
     empty_text = ""
+    # URL patterns by view method name, for pages that have no button of their own.
+    extra_routes: dict[str, str] = {}
 
     change_form_template = "core/consoles/detail.html"
     change_list_template = "core/consoles/list.html"
@@ -63,6 +65,14 @@ class ServiceAdmin(ModelAdmin):
             for action in actions
             if self.is_action_available(request, instance, action.method.__name__)
         ]
+
+    def get_urls(self) -> list[URLPattern]:
+        prefix = f"{self.opts.app_label}_{self.opts.model_name}"
+        patterns = [
+            path(route, self.admin_site.admin_view(getattr(self, name)), name=f"{prefix}_{name}")
+            for name, route in self.extra_routes.items()
+        ]
+        return [*patterns, *super().get_urls()]
 
     def changelist_view(self, request: HttpRequest, extra_context: Any = None) -> Any:
         context = {"title": self.get_list_link().label, "sections": self.get_list_sections(request)}

@@ -2,7 +2,7 @@
 {% load unfold %}
 
 {% block content %}
-  <form method="post" enctype="multipart/form-data" class="action-form {% block width %}max-w-2xl{% endblock %}" novalidate>
+  <form method="post" enctype="multipart/form-data" class="action-form {% block width %}{% if sections %}max-w-4xl{% else %}max-w-2xl{% endif %}{% endblock %}" novalidate>
     {% csrf_token %}
     {% if description %}<p class="page-description">{{ description }}</p>{% endif %}
     {% for error in form.non_field_errors %}<p class="notice tone-danger" role="alert">{{ error }}</p>{% endfor %}

@@ -1,0 +1,1 @@
+from fernpay.console.admin.contracts import pages  # noqa: F401

@@ -1,0 +1,31 @@
+from collections.abc import Callable
+from functools import partial
+from typing import Any
+
+from django.http import HttpRequest, HttpResponse
+
+from fernpay.console.admin.contracts.forms import ContractActionForm
+from fernpay.console.site import EmployerScopedAdmin
+from fernpay.contracts.models import Contract
+from fernpay.core.consoles.admin import ActionResult
+
+
+class BaseContractAdmin(EmployerScopedAdmin):
+    def run_contract_action(
+        self,
+        request: HttpRequest,
+        contract: Contract,
+        *,
+        submit: Callable[[dict[str, Any]], str],
+        form_class: type[ContractActionForm] = ContractActionForm,
+        **options: Any,
+    ) -> HttpResponse:
+        """Call `run_action` for one contract and return to its page. `submit` returns the message."""
+        contract_url = self.get_page_url("change", contract.id)
+        return self.run_action(
+            request,
+            summary=[("Worker", contract.full_name), ("Role", contract.role)],
+            form_class=partial(form_class, contract=contract),
+            submit=lambda values: ActionResult(contract, submit(values), contract_url),
+            **options,
+        )

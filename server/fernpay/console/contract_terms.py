@@ -1,0 +1,80 @@
+"""The input rules of a contract, shared by the form and the import."""
+
+from datetime import date
+from typing import Any
+
+from django import forms
+from django.core.validators import MaxValueValidator, MinValueValidator
+
+from fernpay.contracts.models import ContractType, PayFrequency
+from fernpay.contracts.services.contracts import (
+    DEFAULT_ANNUAL_LEAVE_DAYS,
+    ContractTerms,
+    validate_terms,
+)
+from fernpay.core.amount_parser import parse_amount
+from fernpay.core.currencies import USD, get_currencies
+
+DATE_VALIDATORS = [
+    MinValueValidator(date(1970, 1, 1), "Check the year."),
+    MaxValueValidator(date(2099, 12, 31), "Check the year."),
+]
+
+
+class TermsForm(forms.Form):
+    full_name = forms.CharField(max_length=200)
+    email = forms.EmailField(max_length=254, help_text="The address of their Google account.")
+    role = forms.CharField(max_length=200)
+    type = forms.ChoiceField(
+        choices=ContractType.choices,
+        error_messages={"invalid_choice": "Use ongoing, fixed or milestone."},
+    )
+    start_date = forms.DateField(validators=DATE_VALIDATORS)
+    end_date = forms.DateField(
+        required=False, validators=DATE_VALIDATORS, help_text="Required for a fixed term."
+    )
+    base_salary = forms.CharField(
+        label="Salary per pay period",
+        required=False,
+        max_length=40,
+        help_text="Leave empty for a milestone contract.",
+    )
+    pay_currency = forms.ChoiceField(
+        initial=USD,
+        choices=[
+            (code, f"{code} · {currency.name}")
+            for code, currency in get_currencies().items()
+            if not currency.is_stablecoin
+        ],
+        error_messages={"invalid_choice": "Use a three-letter currency code, such as USD."},
+    )
+    pay_frequency = forms.ChoiceField(
+        choices=PayFrequency.choices,
+        error_messages={"invalid_choice": "Use monthly, biweekly or weekly."},
+    )
+    annual_leave_days = forms.DecimalField(
+        initial=DEFAULT_ANNUAL_LEAVE_DAYS, min_value=0, max_value=260, step_size=0.5
+    )
+
+
+def build_terms(values: dict[str, Any], *, group_separator: str = ",") -> ContractTerms:
+    """Combine the cleaned `values` of TermsForm, or raise DomainError for the field at fault."""
+    terms = ContractTerms(
+        email=values["email"].lower(),
+        full_name=values["full_name"],
+        role=values["role"],
+        type=values["type"],
+        start_date=values["start_date"],
+        end_date=values["end_date"],
+        base_salary_minor=parse_amount(
+            values["base_salary"] or "0",
+            currency=values["pay_currency"],
+            group_separator=group_separator,
+            field="base_salary",
+        ),
+        pay_currency=values["pay_currency"],
+        pay_frequency=values["pay_frequency"],
+        annual_leave_days=round(values["annual_leave_days"], 1),
+    )
+    validate_terms(terms)
+    return terms
