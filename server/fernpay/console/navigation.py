@@ -28,5 +28,7 @@ def get_navigation(request: HttpRequest) -> list[dict[str, Any]]:
     return [{"title": title, "items": items} for title, items in groups.items()]
 
 
-def _build_list_item(title: str, icon: str, model: str, queue: Queue | None = None) -> dict[str, Any]:
+def _build_list_item(
+    title: str, icon: str, model: str, queue: Queue | None = None
+) -> dict[str, Any]:
     return build_item(title, icon, f"console:{model}_changelist", queue)

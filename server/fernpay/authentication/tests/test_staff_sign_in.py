@@ -77,7 +77,7 @@ def test_password_and_code_open_the_console(client, staff_user, secret):
 def test_password_without_code_does_not_open_the_console(client, staff_user, secret):
     submit_password(client, staff_user)
 
-    assert get_final_view_name(client) == "account_login"
+    assert get_final_view_name(client) == "mfa_authenticate"
 
 
 def test_login_without_authenticator_must_enroll_one(client, staff_user):
@@ -191,12 +191,15 @@ def test_operator_cannot_open_the_employer_console(operator_client):
     assert get_final_view_name(operator_client, "/console/") == "operations:index"
 
 
-def test_create_operator_prints_a_link_that_sets_up_the_login(client):
+def test_create_operator_prints_a_link_that_sets_up_the_login(
+    client, django_capture_on_commit_callbacks
+):
     output = io.StringIO()
     call_command("create_operator", "Sam@Fernpay.example", name="Sam Whitaker", stdout=output)
 
     set_password(client, output.getvalue().strip())
-    enroll_authenticator(client)
+    with django_capture_on_commit_callbacks(execute=True):
+        enroll_authenticator(client)
 
     assert get_final_view_name(client, "/operations/") == "operations:index"
 

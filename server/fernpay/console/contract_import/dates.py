@@ -13,7 +13,9 @@ MONTH_NAME_LANGUAGES = ["en", "de", "es", "fr", "it", "nl", "pt"]
 MAX_DATE_LENGTH = 50
 SERIAL_EPOCH = date(1899, 12, 30)
 
-TIME_SUFFIX = re.compile(r"[T, ]+\d{1,2}:\d{2}(:[\d.]+)? ?([AP]M|Z|UTC|[+-][\d:]+)?$", re.IGNORECASE)
+TIME_SUFFIX = re.compile(
+    r"[T, ]+\d{1,2}:\d{2}(:[\d.]+)? ?([AP]M|Z|UTC|[+-][\d:]+)?$", re.IGNORECASE
+)
 SERIAL_NUMBER = re.compile(r"(\d{5})([.,]\d+)?")
 YEAR_FIRST = re.compile(r"(\d{4})[-/.年] ?(\d{1,2})[-/.月] ?(\d{1,2})[.日]?")
 YEAR_LAST = re.compile(r"(\d{1,2})[-/.] ?(\d{1,2})[-/.] ?(\d{4}|\d{2})")

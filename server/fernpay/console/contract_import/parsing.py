@@ -97,7 +97,9 @@ class RowParser:
             return None
         is_number_cell = "base_salary" in row.number_columns
         try:
-            return build_terms(values, group_separator="," if is_number_cell else self.group_separator)
+            return build_terms(
+                values, group_separator="," if is_number_cell else self.group_separator
+            )
         except DomainError as error:
             self._add_error(row, error.field or "base_salary", error.reason)
             return None

@@ -24,7 +24,9 @@ class Queue:
         return Figure(self.title, f"{totals['count']:,}", caption, self.url)
 
 
-def build_item(title: str, icon: str, route_name: str, queue: Queue | None = None) -> dict[str, Any]:
+def build_item(
+    title: str, icon: str, route_name: str, queue: Queue | None = None
+) -> dict[str, Any]:
     """Return a sidebar item in django-unfold's format, with the size of `queue` as its badge."""
     return {
         "title": title,

@@ -4,15 +4,24 @@ from django import forms
 from django.contrib import admin
 from django.db.models import Count, Q, QuerySet
 from django.http import HttpRequest, HttpResponse
+from django.urls import reverse
 from unfold.decorators import action
 from unfold.enums import ActionVariant
 
+from fernpay.authentication.staff.services import invite_employer_admin
+from fernpay.authentication.staff.team import INVITATION_DESCRIPTION, InvitationForm, render_access
 from fernpay.contracts.models import ContractStatus, Employer
-from fernpay.contracts.services.employers import add_employer_admin, create_employer, record_deposit
+from fernpay.contracts.services.employers import create_employer, record_deposit
 from fernpay.core.consoles.admin import ActionResult, ServiceAdmin
-from fernpay.core.consoles.display import build_column, build_money_column, render_money
+from fernpay.core.consoles.display import (
+    build_column,
+    build_money_column,
+    render_link,
+    render_money,
+    render_with_caption,
+)
 from fernpay.core.consoles.forms import ActionForm, UsdAmountField
-from fernpay.core.consoles.sections import Figure, FigureRow, Section, Table
+from fernpay.core.consoles.sections import Figure, FigureRow, Link, Section, Table
 from fernpay.core.money import format_money
 from fernpay.operations.site import operations_site
 
@@ -47,7 +56,7 @@ class EmployerAdmin(ServiceAdmin):
     search_help_text = "Search by name"
     ordering = ["name"]
     actions_list = ["add_employer"]
-    actions_detail = ["add_deposit"]
+    actions_detail = ["invite_admin", "add_deposit"]
 
     active_contracts = build_column("Active contracts", "active_contract_count")
     customer_since = build_column("Added", "created_at")
@@ -60,7 +69,6 @@ class EmployerAdmin(ServiceAdmin):
         )
 
     def get_sections(self, request: HttpRequest, employer: Any) -> list[Section]:
-        deposits = employer.deposits.select_related("transfer").order_by("-created_at")
         funding = format_money(employer.funding_account.get_balance_cents())
         return [
             FigureRow(
@@ -70,15 +78,8 @@ class EmployerAdmin(ServiceAdmin):
                     Figure("Pay weeks count from", employer.pay_anchor_date),
                 ]
             ),
-            Table(
-                "Recent deposits",
-                ["Recorded", "Bank reference", "Amount"],
-                [
-                    [row.created_at, row.reference, render_money(row.transfer.amount_cents)]
-                    for row in deposits[:RECENT_DEPOSIT_COUNT]
-                ],
-                empty_text="Record a deposit when this employer’s money reaches the bank.",
-            ),
+            _build_deposit_table(employer),
+            _build_admin_table(employer),
         ]
 
     @action(description="Add employer", url_path="new", icon="add", variant=ActionVariant.PRIMARY)
@@ -87,7 +88,7 @@ class EmployerAdmin(ServiceAdmin):
             employer = create_employer(
                 name=values["name"], pay_anchor_date=values["pay_anchor_date"]
             )
-            staff_user = add_employer_admin(
+            staff_user = invite_employer_admin(
                 employer=employer, email=values["email"], full_name=values["full_name"]
             )
             message = f"Added {employer} and invited {staff_user.email}."
@@ -124,3 +125,47 @@ class EmployerAdmin(ServiceAdmin):
             submit_label="Record deposit",
             submit=submit,
         )
+
+    @action(description="Invite admin", url_path="invite")
+    def invite_admin(self, request: HttpRequest, object_id: str) -> HttpResponse:
+        employer = self.get_object_or_404(request, object_id)
+
+        def submit(values: dict[str, Any]) -> ActionResult:
+            staff_user = invite_employer_admin(employer=employer, **values)
+            message = f"Invited {staff_user.email} as an admin of {employer}."
+            return ActionResult(employer, message, self.get_page_url("change", employer.id))
+
+        return self.run_action(
+            request,
+            title=f"Invite an admin of {employer}",
+            description=INVITATION_DESCRIPTION,
+            form_class=InvitationForm,
+            submit_label="Send invitation",
+            submit=submit,
+        )
+
+
+def _build_deposit_table(employer: Employer) -> Table:
+    deposits = employer.deposits.select_related("transfer").order_by("-created_at")
+    url = reverse("operations:contracts_deposit_changelist", query={"q": employer.name})
+    return Table(
+        "Recent deposits",
+        ["Recorded", "Bank reference", "Amount"],
+        [
+            [row.created_at.date(), row.reference, render_money(row.transfer.amount_cents)]
+            for row in deposits[:RECENT_DEPOSIT_COUNT]
+        ],
+        empty_text="Record a deposit when this employer’s money reaches the bank.",
+        link=Link("See all", url),
+        is_half_width=True,
+    )
+
+
+def _build_admin_table(employer: Employer) -> Table:
+    rows = []
+    for membership in employer.memberships.select_related("staff_user").order_by("created_at"):
+        staff_user = membership.staff_user
+        url = reverse("operations:users_staffuser_change", args=[staff_user.id])
+        name = render_with_caption(render_link(staff_user, url), staff_user.email)
+        rows.append([name, render_access(staff_user)])
+    return Table("Admins", ["Name", "Status"], rows, is_half_width=True)

@@ -9,7 +9,7 @@ from fernpay.console.admin.contracts import forms
 from fernpay.console.admin.contracts.base import BaseContractAdmin
 from fernpay.console.contract_terms import build_terms
 from fernpay.console.site import get_employer
-from fernpay.contracts.services import contracts, documents
+from fernpay.contracts.services import contracts, documents, endings
 from fernpay.core.consoles.admin import ActionResult
 from fernpay.core.dates import format_date
 from fernpay.core.downloads import build_file_response
@@ -114,7 +114,7 @@ class LifecycleActions(BaseContractAdmin):
         contract = self.get_object_or_404(request, object_id)
 
         def submit(values: dict[str, Any]) -> str:
-            contract_changes.terminate_contract(contract=contract, note=values["note"])
+            endings.terminate_contract(contract=contract, note=values["note"])
             return f"Terminated the contract of {contract.full_name}."
 
         consequence = (
