@@ -5,6 +5,7 @@ from uuid import UUID
 
 from django.contrib import messages
 from django.contrib.admin import ShowFacets
+from django.contrib.admin.models import LogEntry
 from django.db.models import Model
 from django.http import Http404, HttpRequest, HttpResponse
 from django.shortcuts import redirect
@@ -187,10 +188,11 @@ class ServiceAdmin(ModelAdmin):
         values = dict(form.cleaned_data)
         idempotency_key = values.pop("idempotency_key")
 
-        def submit_and_log() -> dict[str, str]:
+        def submit_and_log() -> dict[str, Any]:
             result = submit(values)
-            self.log_change(request, result.subject, result.message)
-            return {"message": result.message, "redirect_url": result.redirect_url}
+            # The message can name a worker. It is stored only in the log, which erasure redacts.
+            log_entry = self.log_change(request, result.subject, result.message)
+            return {"log_entry_id": log_entry.pk, "redirect_url": result.redirect_url}
 
         outcome = run_once(
             owner_id=cast(UUID, request.user.pk),
@@ -198,5 +200,5 @@ class ServiceAdmin(ModelAdmin):
             payload=[request.path, values],
             operation=submit_and_log,
         )
-        messages.success(request, outcome["message"])
+        messages.success(request, LogEntry.objects.get(pk=outcome["log_entry_id"]).change_message)
         return redirect(outcome["redirect_url"] or self.get_page_url("changelist"))

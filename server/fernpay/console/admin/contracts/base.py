@@ -20,7 +20,7 @@ class BaseContractAdmin(EmployerScopedAdmin):
         form_class: type[ContractActionForm] = ContractActionForm,
         **options: Any,
     ) -> HttpResponse:
-        """Call `run_action` for one contract and return to its page. `submit` returns the message."""
+        """Run an action that returns to the page of `contract`. `submit` returns the message."""
         contract_url = self.get_page_url("change", contract.id)
         return self.run_action(
             request,

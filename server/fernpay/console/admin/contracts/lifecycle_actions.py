@@ -62,7 +62,7 @@ class LifecycleActions(BaseContractAdmin):
             request,
             contract,
             title="Upload your PDF",
-            description=f"It replaces the current PDF. Up to {documents.MAX_DOCUMENT_MEGABYTES} MB.",
+            description=f"Replaces the current PDF. Up to {documents.MAX_DOCUMENT_MEGABYTES} MB.",
             form_class=forms.DocumentForm,
             submit_label="Upload",
             submit=submit,
