@@ -24,14 +24,19 @@ class Queue:
         return Figure(self.title, f"{totals['count']:,}", caption, self.url)
 
 
-def build_item(
-    title: str, icon: str, route_name: str, queue: Queue | None = None
-) -> dict[str, Any]:
-    """Return a sidebar item in django-unfold's format, with the size of `queue` as its badge."""
+def build_item(title: str, icon: str, route_name: str, *queues: Queue) -> dict[str, Any]:
+    """Return a sidebar item in django-unfold's format. Its badge counts the rows of `queues`."""
     return {
         "title": title,
         "icon": icon,
         "link": reverse(route_name),
-        "badge": queue.rows.count() if queue else 0,
+        "badge": sum(queue.rows.count() for queue in queues),
         "badge_variant": "warning",
     }
+
+
+def build_list_item(
+    site_name: str, title: str, icon: str, model_label: str, *queues: Queue
+) -> dict[str, Any]:
+    """Return the sidebar item of a list page. `model_label` is such as "contracts_deposit"."""
+    return build_item(title, icon, f"{site_name}:{model_label}_changelist", *queues)

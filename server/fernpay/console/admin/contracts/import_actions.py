@@ -1,8 +1,8 @@
+from http import HTTPStatus
 from typing import Any
 from uuid import UUID, uuid4
 
 from django import forms
-from django.contrib import messages
 from django.core.cache import cache
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
@@ -25,6 +25,7 @@ from fernpay.console.contract_import.services import import_contracts
 from fernpay.console.site import EmployerScopedAdmin, get_employer
 from fernpay.core.consoles.admin import ActionResult
 from fernpay.core.consoles.forms import ActionForm
+from fernpay.core.consoles.sections import Link, Notice
 from fernpay.core.downloads import build_file_response, render_csv
 from fernpay.core.errors import DomainError
 from fernpay.core.spreadsheets import MAX_FILE_MEGABYTES, MAX_ROW_COUNT
@@ -81,8 +82,7 @@ class ImportActions(EmployerScopedAdmin):
     def confirm_import(self, request: HttpRequest, upload_id: UUID) -> HttpResponse:
         upload = cache.get(get_cache_key(request))
         if upload is None or upload["id"] != upload_id:
-            messages.warning(request, "That preview has expired. Upload the file again.")
-            return redirect(self.get_page_url("upload_import"))
+            return self._render_expired_preview(request)
         employer = get_employer(request)
 
         def submit(values: dict[str, Any]) -> ActionResult:
@@ -105,6 +105,14 @@ class ImportActions(EmployerScopedAdmin):
             submit_label="Import and invite",
             submit=submit,
         )
+
+    def _render_expired_preview(self, request: HttpRequest) -> HttpResponse:
+        link = Link("Upload the file again", self.get_page_url("upload_import"))
+        notice = Notice("This preview has expired.", "warning", link)
+        context = {"title": "Import contracts", "sections": [notice]}
+        response = self.render_page(request, "core/consoles/page.html", context)
+        response.status_code = HTTPStatus.NOT_FOUND
+        return response
 
     def download_template(self, request: HttpRequest) -> HttpResponse:
         content = render_csv([*REQUIRED_COLUMNS, *OPTIONAL_COLUMNS], [])
