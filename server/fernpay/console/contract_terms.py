@@ -4,7 +4,7 @@ from datetime import date
 from typing import Any
 
 from django import forms
-from django.core.validators import MaxValueValidator, MinValueValidator
+from django.core.validators import MaxValueValidator, MinValueValidator, RegexValidator
 
 from fernpay.contracts.models import ContractType, PayFrequency
 from fernpay.contracts.services.contracts import (
@@ -15,6 +15,9 @@ from fernpay.contracts.services.contracts import (
 from fernpay.core.amount_parser import parse_amount
 from fernpay.core.currencies import USD, get_currencies
 
+TEXT_VALIDATORS = [
+    RegexValidator(r"[\x01-\x1f\x7f]", "Remove the hidden control characters.", inverse_match=True)
+]
 DATE_VALIDATORS = [
     MinValueValidator(date(1970, 1, 1), "Check the year."),
     MaxValueValidator(date(2099, 12, 31), "Check the year."),
@@ -22,9 +25,9 @@ DATE_VALIDATORS = [
 
 
 class TermsForm(forms.Form):
-    full_name = forms.CharField(max_length=200)
+    full_name = forms.CharField(max_length=200, validators=TEXT_VALIDATORS)
     email = forms.EmailField(max_length=254, help_text="The address of their Google account.")
-    role = forms.CharField(max_length=200)
+    role = forms.CharField(max_length=200, validators=TEXT_VALIDATORS)
     type = forms.ChoiceField(
         choices=ContractType.choices,
         error_messages={"invalid_choice": "Use ongoing, fixed or milestone."},

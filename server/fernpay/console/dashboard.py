@@ -17,7 +17,8 @@ from fernpay.core.money import format_money
 from fernpay.payroll import costs
 from fernpay.payroll.formatting import format_date_range
 from fernpay.payroll.selectors import get_available_funding_cents
-from fernpay.timeoff.models import TimeOffRequest, TimeOffStatus
+from fernpay.timeoff.models import TimeOffStatus
+from fernpay.timeoff.selectors import list_active_requests
 
 ABSENCE_HORIZON = timedelta(days=14)
 MAX_ROW_COUNT = 6
@@ -76,26 +77,22 @@ def _build_cost_chart(employer: Employer) -> BarChart:
 
 def _build_absences(employer: Employer) -> Table:
     today = timezone.localdate()
-    absences = TimeOffRequest.objects.filter(
-        contract__employer=employer,
-        status=TimeOffStatus.APPROVED,
-        start_date__lte=today + ABSENCE_HORIZON,
-        end_date__gte=today,
-    )
+    requests = list_active_requests(start_date=today, end_date=today + ABSENCE_HORIZON)
+    absences = requests.filter(contract__employer=employer, status=TimeOffStatus.APPROVED)
     rows = [
         [
             render_with_caption(absence.contract.full_name, absence.contract.role),
             absence.get_leave_type_display(),
             format_date_range(absence.start_date, absence.end_date),
         ]
-        for absence in absences.select_related("contract").order_by("start_date")[:MAX_ROW_COUNT]
+        for absence in absences.select_related("contract")[:MAX_ROW_COUNT]
     ]
     return Table(
         "Who is away",
         ["Worker", "Leave", "Dates"],
         rows,
         empty_text="Nobody is away in the next two weeks.",
-        link=Link("See all", reverse("console:timeoff_timeoffrequest_changelist")),
+        link=Link("See the calendar", reverse("console:timeoff_timeoffrequest_show_month")),
         is_half_width=True,
     )
 

@@ -195,4 +195,4 @@ def _to_text(value: object) -> str:
 
 def to_match_key(text: str) -> str:
     """Reduce "Full name", "FULL_NAME" and "fullName" to one string."""
-    return re.sub(r"[\W_]", "", text.casefold())
+    return re.sub(r"[\W_]", "", unicodedata.normalize("NFKC", text).casefold())

@@ -1,4 +1,5 @@
 import re
+import unicodedata
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from typing import IO, Any
@@ -76,7 +77,8 @@ class RowParser:
         self.normalizers: dict[str, Callable[[str], object]] = {
             "type": _normalize_choice,
             "pay_frequency": _normalize_choice,
-            "pay_currency": str.upper,
+            "pay_currency": lambda text: to_match_key(text).upper() or text,
+            "email": lambda text: unicodedata.normalize("NFKC", text),
             "start_date": lambda text: text and parse_date(text, orders),
             "end_date": lambda text: text and parse_date(text, orders),
             "annual_leave_days": lambda text: text.replace(",", ".") or DEFAULT_ANNUAL_LEAVE_DAYS,
