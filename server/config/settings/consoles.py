@@ -23,6 +23,7 @@ _BRANDING: dict[str, Any] = {
     "STYLES": [
         _get_static_url(f"core/consoles/{name}.css") for name in ["theme", "page", "sections"]
     ],
+    "SCRIPTS": [_get_static_url("core/consoles/keyboard.js")],
     "ACCOUNT": {
         "navigation": [
             {"title": "Change password", "link": reverse_lazy("account_change_password")},

@@ -45,7 +45,7 @@ def create_tenant(name):
     factories.OfferFactory(employer=employer, full_name=name)
     factories.AllowanceFactory(contract=contract, name=name)
     ExpenseFactory(contract=contract, merchant=name, receipt=ContentFile(name, "receipt.jpg"))
-    TimeOffRequestFactory(contract=contract, start_date=MARCH, status=TimeOffStatus.APPROVED)
+    TimeOffRequestFactory(contract=contract, start_date=APRIL, status=TimeOffStatus.APPROVED)
     TimeOffRequestFactory(contract=contract, note=name)
     record_deposit(employer=employer, amount_cents=1_000_000, reference=name)
     run_payroll(employer, MARCH)
@@ -80,7 +80,7 @@ def list_urls_with_marker(responses):
 
 @pytest.fixture
 def owner(time_machine):
-    time_machine.move_to(MARCH)
+    time_machine.move_to(APRIL)
     return create_tenant(MARKER)
 
 

@@ -18,7 +18,7 @@ class BaseAuditLogAdmin(ServiceAdmin):
     search_fields = ["change_message", "user__full_name", "user__email"]
     search_help_text = "Search by person or change"
     ordering = ["-id"]
-    sortable_by = []
+    sortable_by = ()
 
     time = build_column("When", "action_time")
     change = build_column("What", "change_message")

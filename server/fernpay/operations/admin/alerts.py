@@ -18,7 +18,7 @@ class AlertAdmin(ServiceAdmin):
     search_fields = ["subject", "body"]
     search_help_text = "Search alerts"
     ordering = ["-created_at"]
-    sortable_by = []
+    sortable_by = ()
 
     time = build_column("When", "created_at")
     details = build_column("Details", "body")

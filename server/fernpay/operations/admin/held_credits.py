@@ -38,7 +38,7 @@ class HeldCreditAdmin(ServiceAdmin):
     list_display = ["arrived", "origin", "amount", "state"]
     list_select_related = ["transfer__transaction"]
     ordering = ["-paid_out_at", "created_at"]
-    sortable_by = []
+    sortable_by = ()
     actions_detail = ["record_payout"]
 
     arrived = build_column("Arrived", "created_at")

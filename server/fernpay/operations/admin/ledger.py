@@ -30,7 +30,7 @@ class TransferAdmin(ServiceAdmin):
     search_fields = ["id"]
     search_help_text = "Search by worker or employer"
     ordering = ["-id"]
-    sortable_by = []
+    sortable_by = ()
 
     time = build_column("When", "created_at")
     amount = build_money_column("Amount", "amount_cents")

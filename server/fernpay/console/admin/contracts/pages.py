@@ -30,7 +30,7 @@ class ContractAdmin(LifecycleActions, PayActions, ImportActions):
     actions_list = ["upload_import", "add_contract"]
     actions_detail = [
         {
-            "title": "Pay",
+            "title": "Change pay",
             "items": ["change_salary", "add_allowance", "add_milestone", "add_adjustment"],
         },
         {

@@ -36,8 +36,8 @@ def build_contract_sections(contract: Contract) -> list[Section]:
         *_build_notices(contract),
         _build_figures(contract),
         _build_terms(contract),
-        _build_salary_history(contract),
         _build_allowances(contract),
+        _build_salary_history(contract),
         _build_payments(contract),
     ]
 
@@ -139,7 +139,7 @@ def _build_allowances(contract: Contract) -> Table:
         for allowance in contract.allowances.all()
     ]
     columns = ["Name", "From", "Until", "Amount"]
-    return Table("Allowances", columns, rows, "Add one from the Pay menu.", is_half_width=True)
+    return Table("Allowances", columns, rows, "Add one under “Change pay”.", is_half_width=True)
 
 
 def _render_end_link(contract: Contract, allowance: Allowance) -> str | None:
@@ -166,6 +166,6 @@ def _build_payments(contract: Contract) -> Table:
         "Milestones and adjustments",
         ["Description", "Status", "Amount"],
         rows,
-        empty_text="Each is paid once, by the next run after the contract is signed.",
+        empty_text="Once the contract is signed, add these under “Change pay”.",
         is_half_width=True,
     )

@@ -137,6 +137,10 @@ fieldset.module > .border,
   .data-row {
     color: var(--text);
 
+    > * {
+      padding-block: 10px;
+    }
+
     &:hover {
       background: var(--surface-variant);
     }
