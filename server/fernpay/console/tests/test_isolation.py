@@ -146,7 +146,7 @@ def test_autocomplete_shows_nothing_of_another_employer(other_client):
     assert list_urls_with_marker(responses) == []
 
 
-@pytest.mark.parametrize("method", ["GET", "POST"])
+@pytest.mark.parametrize("method", ["get", "post"])
 def test_every_route_refuses_the_ids_of_another_employer(owner, other_admin, other_client, method):
     foreign_ids = list_row_ids(owner)
     own_contract_ids = other_admin.membership.employer.contracts.values_list("id", flat=True)
@@ -159,7 +159,7 @@ def test_every_route_refuses_the_ids_of_another_employer(owner, other_admin, oth
         for foreign_id in foreign_ids
     }
 
-    responses = {url: other_client.generic(method, url) for url in request_urls}
+    responses = {url: getattr(other_client, method)(url, follow=True) for url in request_urls}
 
     refusals = (403, 404, 405)
     assert [
