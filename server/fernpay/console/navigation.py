@@ -15,8 +15,8 @@ def get_navigation(request: HttpRequest) -> list[dict[str, Any]]:
         "": [build_item("Dashboard", "space_dashboard", "console:index")],
         "People": [
             build_list("Contracts", "contract", "contracts_contract"),
-            build_list("Expenses", "receipt_long", "expenses_expense", queues.expenses),
-            build_list("Time off", "sunny", "timeoff_timeoffrequest", queues.time_off),
+            build_list("Expenses", "receipt_long", "expenses_expense", queues.expenses.rows),
+            build_list("Time off", "sunny", "timeoff_timeoffrequest", queues.time_off.rows),
             build_list("Leave balances", "event_available", "timeoff_leavecontract"),
         ],
         "Money": [

@@ -6,12 +6,11 @@ from django.urls import reverse
 from django.utils.text import Truncator
 
 from fernpay.core.consoles.display import render_with_caption
-from fernpay.core.consoles.sections import Figure, FigureRow, Link, Notice, Table
+from fernpay.core.consoles.sections import Figure, FigureRow, Link, Table
 from fernpay.core.money import format_money
-from fernpay.fx.models import FxRate
-from fernpay.fx.services import get_fresh_rates
 from fernpay.ledger.models import AccountKind, LedgerAccount
 from fernpay.notifications.models import OperatorAlert
+from fernpay.operations.admin.rates import get_rate_notices
 from fernpay.operations.queues import get_queues
 
 RECENT_ALERT_COUNT = 6
@@ -20,20 +19,12 @@ ALERT_PREVIEW_LENGTH = 200
 
 def add_dashboard_context(request: HttpRequest, context: dict[str, Any]) -> dict[str, Any]:
     sections = [
-        *_build_rate_notices(),
+        *get_rate_notices(),
         _build_balances(),
         FigureRow([queue.build_figure() for queue in get_queues()]),
         _build_alerts(),
     ]
     return context | {"sections": sections}
-
-
-def _build_rate_notices() -> list[Notice]:
-    fresh_count = get_fresh_rates().count()
-    if fresh_count and fresh_count == FxRate.objects.count():
-        return []
-    text = "Exchange rates are missing or too old. Payments in those currencies are refused."
-    return [Notice(text, "danger", Link("See rates", reverse("operations:fx_fxrate_changelist")))]
 
 
 def _build_balances() -> FigureRow:

@@ -4,20 +4,21 @@ from typing import Any
 from django.http import HttpRequest
 
 from fernpay.core.consoles.navigation import build_item, build_list_item
+from fernpay.fx.models import HeldRate
 from fernpay.operations.queues import get_queues
 
 
 def get_navigation(request: HttpRequest) -> list[dict[str, Any]]:
     queues = get_queues()
-    payout_queues = [queues.payouts, queues.payout_reviews]
+    open_payouts = [queues.payouts.rows, queues.payout_reviews.rows]
     build_list = partial(build_list_item, "operations")
     groups = {
         "": [build_item("Dashboard", "space_dashboard", "operations:index")],
         "Queues": [
-            build_list("Payouts", "send_money", "withdrawals_withdrawal", *payout_queues),
+            build_list("Payouts", "send_money", "withdrawals_withdrawal", *open_payouts),
             build_list("Payout batches", "stacks", "withdrawals_payoutbatch"),
-            build_list("Card orders", "credit_card", "cards_card", queues.card_orders),
-            build_list("Held credits", "lock_clock", "ledger_heldcredit", queues.held_credits),
+            build_list("Card orders", "credit_card", "cards_card", queues.card_orders.rows),
+            build_list("Held credits", "lock_clock", "ledger_heldcredit", queues.held_credits.rows),
             build_list("Deletion requests", "person_remove", "privacy_deletionrequest"),
         ],
         "Customers": [
@@ -33,6 +34,7 @@ def get_navigation(request: HttpRequest) -> list[dict[str, Any]]:
         "Pricing": [
             build_list("Fees and currencies", "percent", "withdrawals_payoutmethod"),
             build_list("Exchange rates", "currency_exchange", "fx_fxrate"),
+            build_list("Held rates", "rule", "fx_heldrate", HeldRate.objects.all()),
             build_list("Insurance plans", "medical_services", "insurance_insuranceplan"),
         ],
         "Oversight": [

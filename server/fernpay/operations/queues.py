@@ -5,8 +5,8 @@ from django.urls import reverse
 from fernpay.cards.models import Card, CardKind, CardState
 from fernpay.core.consoles.navigation import Queue
 from fernpay.ledger.models import HeldCredit
-from fernpay.withdrawals.choices import PayoutState, Provider
 from fernpay.withdrawals.models import Withdrawal
+from fernpay.withdrawals.selectors import list_exportable_payouts
 
 
 class OperatorQueues(NamedTuple):
@@ -21,7 +21,7 @@ def get_queues() -> OperatorQueues:
     return OperatorQueues(
         Queue(
             "Payouts to send",
-            Withdrawal.objects.filter(state=PayoutState.QUEUED, provider=Provider.OPERATOR),
+            list_exportable_payouts(),
             f"{payouts_url}?status=waiting",
         ),
         Queue(

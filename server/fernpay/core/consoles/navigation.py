@@ -24,19 +24,19 @@ class Queue:
         return Figure(self.title, f"{totals['count']:,}", caption, self.url)
 
 
-def build_item(title: str, icon: str, route_name: str, *queues: Queue) -> dict[str, Any]:
-    """Return a sidebar item in django-unfold's format. Its badge counts the rows of `queues`."""
+def build_item(title: str, icon: str, route_name: str, *waiting: QuerySet[Any]) -> dict[str, Any]:
+    """Return a sidebar item in django-unfold's format. Its badge counts the `waiting` rows."""
     return {
         "title": title,
         "icon": icon,
         "link": reverse(route_name),
-        "badge": sum(queue.rows.count() for queue in queues),
+        "badge": sum(rows.count() for rows in waiting),
         "badge_variant": "warning",
     }
 
 
 def build_list_item(
-    site_name: str, title: str, icon: str, model_label: str, *queues: Queue
+    site_name: str, title: str, icon: str, model_label: str, *waiting: QuerySet[Any]
 ) -> dict[str, Any]:
     """Return the sidebar item of a list page. `model_label` is such as "contracts_deposit"."""
-    return build_item(title, icon, f"{site_name}:{model_label}_changelist", *queues)
+    return build_item(title, icon, f"{site_name}:{model_label}_changelist", *waiting)
