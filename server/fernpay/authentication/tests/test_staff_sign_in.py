@@ -191,15 +191,13 @@ def test_operator_cannot_open_the_employer_console(operator_client):
     assert get_final_view_name(operator_client, "/console/") == "operations:index"
 
 
-def test_create_operator_prints_a_link_that_sets_up_the_login(
-    client, django_capture_on_commit_callbacks
-):
+@pytest.mark.django_db(transaction=True)
+def test_create_operator_prints_a_link_that_sets_up_the_login(client):
     output = io.StringIO()
     call_command("create_operator", "Sam@Fernpay.example", name="Sam Whitaker", stdout=output)
 
     set_password(client, output.getvalue().strip())
-    with django_capture_on_commit_callbacks(execute=True):
-        enroll_authenticator(client)
+    enroll_authenticator(client)
 
     assert get_final_view_name(client, "/operations/") == "operations:index"
 

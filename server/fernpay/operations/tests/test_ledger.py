@@ -1,5 +1,6 @@
 import pytest
 from django.urls import reverse
+from django.utils import timezone
 
 from fernpay.contracts.tests.factories import ContractFactory
 from fernpay.core.tests.consoles import crawl_console, submit_action
@@ -20,7 +21,7 @@ def held_credit(worker):
 
 def test_reconciliation_assigns_every_deposited_cent(employer, held_credit):
     ContractFactory(employer=employer, user=None, email="ken@example.com")
-    run_payroll(employer)
+    run_payroll(employer, timezone.localdate())
     fund_employer(employer, 100_000)
     withdraw_funds(create_worker(balance_cents=50_000), 10_000)
 
@@ -70,7 +71,7 @@ def test_ledger_search_finds_the_transfers_of_one_worker(operator_client):
 
 def test_every_link_in_the_operator_console_opens(operator_client, employer, held_credit):
     contract = ContractFactory(employer=employer)
-    run_payroll(employer)
+    run_payroll(employer, timezone.localdate())
     withdraw_funds(contract.user, 10_000)
 
     responses = crawl_console(operator_client, "/operations/")
