@@ -1,0 +1,81 @@
+import { SERVER_URL } from '../support/addresses';
+import {
+  getButton,
+  getText,
+  pressButton,
+  signInAsNewWorker,
+  signInAsSeededWorker,
+} from '../support/app';
+import { OPERATOR_EMAIL, test } from '../support/fixtures';
+import { buyPolicy, chooseHealthPlus, fillDependent } from '../support/insurance';
+import { captureConsolePage, captureQueryStates, captureScreen } from '../support/screenshots';
+
+const LONG_NAME = 'Oluwadamilare Nguyễn-Featherstonehaugh Jr';
+
+test('insurance purchase', async ({ page }) => {
+  await signInAsNewWorker(page, { balanceCents: 12_000 });
+  await chooseHealthPlus(page);
+  await captureScreen(page, 'insurance/plans');
+  await pressButton(page, 'Continue with Health Plus');
+  await fillDependent(page, LONG_NAME, '2020-05-04');
+  await captureScreen(page, 'insurance/dependent-form');
+  await pressButton(page, 'Add');
+  await fillDependent(page, 'Zara Morgan', '2017-09-03');
+  await pressButton(page, 'Add');
+  await captureScreen(page, 'insurance/dependents');
+
+  await pressButton(page, 'Review total');
+  await getButton(page, 'Pay $140.00').waitFor();
+  await captureScreen(page, 'insurance/review-short');
+  await pressButton(page, 'Back');
+  await pressButton(page, `Remove ${LONG_NAME}`);
+  await pressButton(page, 'Review total');
+  await getButton(page, 'Pay $110.00').waitFor();
+  await captureScreen(page, 'insurance/review');
+  await pressButton(page, 'Pay $110.00');
+  await getText(page, 'You’re covered').waitFor();
+  await captureScreen(page, 'insurance/result');
+});
+
+test('policy', async ({ page }) => {
+  await signInAsSeededWorker(page);
+  await captureQueryStates(page, 'insurance/policy', {
+    link: '/insurance',
+    apiPath: '/insurance/policies',
+  });
+  await pressButton(page, 'Cancel policy');
+  await captureScreen(page, 'insurance/cancel');
+});
+
+test('cancelled, overdue and lapsed policies', async ({ page }) => {
+  await signInAsNewWorker(page, { balanceCents: 12_000 });
+  const policy = await buyPolicy(page, [
+    { name: LONG_NAME, relation: 'parent', birthDate: '1960-05-04' },
+  ]);
+  const states = {
+    cancelled: { status: 'cancelled', endDate: policy.paidThrough },
+    removed: { dependents: [], removedDependents: policy.dependents },
+    overdue: { lapsesOn: policy.renewsOn, refundDueCents: 0 },
+    lapsed: { status: 'lapsed', hasEnded: true },
+  };
+  for (const [name, fields] of Object.entries(states)) {
+    const url = `${SERVER_URL}/insurance/policies`;
+    await page.route(url, (route) => route.fulfill({ json: [{ ...policy, ...fields }] }));
+    await Promise.all([page.waitForResponse(url), page.goto('/insurance')]);
+    await captureScreen(page, `insurance/${name}`);
+  }
+});
+
+test('insurance in the operator console', async ({ openConsole }) => {
+  const page = await openConsole(OPERATOR_EMAIL);
+  await page.goto('/operations/insurance/insuranceplan/');
+  await captureConsolePage(page, 'insurance/operations-plans');
+  await page.getByRole('link', { name: 'Health Plus' }).click();
+  await captureConsolePage(page, 'insurance/operations-plan');
+  await page.getByRole('link', { name: 'Edit plan' }).click();
+  await captureConsolePage(page, 'insurance/operations-plan-form');
+  await page.goto('/operations/insurance/policy/');
+  await captureConsolePage(page, 'insurance/operations-policies');
+  await page.getByRole('link', { name: 'Amara Okafor' }).click();
+  await captureConsolePage(page, 'insurance/operations-policy');
+});

@@ -1,0 +1,36 @@
+import { File, Paths } from 'expo-file-system';
+
+import { nativeFileService as files } from './files';
+
+const BYTES = new Uint8Array([37, 80, 68, 70]);
+const PATH = 'downloads/contract/document.pdf';
+
+afterEach(async () => {
+  jest.restoreAllMocks();
+  await files.deleteDirectory('downloads');
+});
+
+it('saves bytes under the document directory', async () => {
+  await files.saveFile(PATH, BYTES, 'application/pdf');
+
+  expect(await new File(Paths.document, PATH).text()).toBe('%PDF');
+});
+
+it('leaves no file when the write fails', async () => {
+  jest.spyOn(File.prototype, 'write').mockImplementation(() => {
+    throw new Error('No space left on device');
+  });
+
+  await expect(files.saveFile(PATH, BYTES, 'application/pdf')).rejects.toThrow('No space');
+
+  expect(await files.getFileUri(PATH)).toBeNull();
+});
+
+it('keeps a copy after its source is deleted', async () => {
+  const sourceUri = await files.saveFile(PATH, BYTES, 'application/pdf');
+  const copyUri = await files.copyFile(sourceUri, 'downloads/copies/document.pdf');
+
+  await files.deleteDirectory('downloads/contract');
+
+  expect(await new File(copyUri).text()).toBe('%PDF');
+});
