@@ -23,19 +23,36 @@ async function getFileUri(path: string): Promise<string | null> {
   return response ? URL.createObjectURL(await response.blob()) : null;
 }
 
+async function listRelativePaths(directoryPath: string): Promise<string[]> {
+  const prefix = `${toRequest(directoryPath).url}/`;
+  const cache = await caches.open(CACHE_NAME);
+  const requests = await cache.keys();
+  return requests
+    .filter(({ url }) => url.startsWith(prefix))
+    .map(({ url }) => decodeURIComponent(url.slice(prefix.length)));
+}
+
+async function deleteFile(path: string): Promise<void> {
+  const cache = await caches.open(CACHE_NAME);
+  await cache.delete(toRequest(path));
+}
+
 export const browserFileService: FileService = {
+  deleteFile,
   getFileUri,
 
   saveFile: (path, bytes, type) => saveBlob(path, new Blob([bytes], { type })),
 
   copyFile: async (sourceUri, path) => saveBlob(path, await readBlob(sourceUri)),
 
+  async listFiles(directoryPath) {
+    const relativePaths = await listRelativePaths(directoryPath);
+    return relativePaths.filter((relativePath) => !relativePath.includes('/'));
+  },
+
   async deleteDirectory(path) {
-    const cache = await caches.open(CACHE_NAME);
-    for (const request of await cache.keys()) {
-      if (request.url.startsWith(`${toRequest(path).url}/`)) {
-        await cache.delete(request);
-      }
+    for (const relativePath of await listRelativePaths(path)) {
+      await deleteFile(`${path}/${relativePath}`);
     }
   },
 

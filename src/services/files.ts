@@ -12,6 +12,10 @@ export interface FileService {
   copyFile: (sourceUri: string, path: string) => Promise<string>;
   /** Resolves to null if the file does not exist. */
   getFileUri: (path: string) => Promise<string | null>;
+  /** Resolves to the names of the files directly in a directory, or to none if it is missing. */
+  listFiles: (directoryPath: string) => Promise<string[]>;
+  /** Deletes a file, if it exists. */
+  deleteFile: (path: string) => Promise<void>;
   /** Deletes a directory with its contents, if it exists. */
   deleteDirectory: (path: string) => Promise<void>;
   shareFile: (path: string, mimeType: string) => Promise<void>;

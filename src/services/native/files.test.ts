@@ -26,6 +26,15 @@ it('leaves no file when the write fails', async () => {
   expect(await files.getFileUri(PATH)).toBeNull();
 });
 
+it('lists the files that remain after one is deleted', async () => {
+  await files.saveFile(PATH, BYTES, 'application/pdf');
+  await files.saveFile('downloads/contract/annex.pdf', BYTES, 'application/pdf');
+
+  await files.deleteFile(PATH);
+
+  expect(await files.listFiles('downloads/contract')).toEqual(['annex.pdf']);
+});
+
 it('keeps a copy after its source is deleted', async () => {
   const sourceUri = await files.saveFile(PATH, BYTES, 'application/pdf');
   const copyUri = await files.copyFile(sourceUri, 'downloads/copies/document.pdf');

@@ -23,6 +23,19 @@ export const nativeFileService: FileService = {
     return file.exists ? file.uri : null;
   },
 
+  async listFiles(directoryPath) {
+    const directory = new Directory(Paths.document, directoryPath);
+    const entries = directory.exists ? directory.list() : [];
+    return entries.filter((entry) => entry instanceof File).map((file) => file.name);
+  },
+
+  async deleteFile(path) {
+    const file = new File(Paths.document, path);
+    if (file.exists) {
+      file.delete();
+    }
+  },
+
   async deleteDirectory(path) {
     const directory = new Directory(Paths.document, path);
     if (directory.exists) {

@@ -9,17 +9,21 @@ export function createFakeFileService(): FileService {
     return uri;
   }
 
+  function listPaths(directoryPath: string): string[] {
+    return [...uriByPath.keys()].filter((path) => path.startsWith(`${directoryPath}/`));
+  }
+
   return {
     saveFile: jest.fn(createFile),
     copyFile: jest.fn((_sourceUri, path) => createFile(path)),
     getFileUri: async (path) => uriByPath.get(path) ?? null,
-    async deleteDirectory(directoryPath) {
-      for (const path of uriByPath.keys()) {
-        if (path.startsWith(`${directoryPath}/`)) {
-          uriByPath.delete(path);
-        }
-      }
-    },
+    listFiles: async (directoryPath) =>
+      listPaths(directoryPath)
+        .map((path) => path.slice(directoryPath.length + 1))
+        .filter((name) => !name.includes('/')),
+    deleteFile: async (path) => void uriByPath.delete(path),
+    deleteDirectory: async (directoryPath) =>
+      listPaths(directoryPath).forEach((path) => uriByPath.delete(path)),
     shareFile: jest.fn().mockResolvedValue(undefined),
     // The content of an uploaded file is its URI, so a test can tell which file was sent.
     createUploadPart: async (uri, { name, type }) => new File([uri], name, { type }),
