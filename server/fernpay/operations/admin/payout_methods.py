@@ -8,6 +8,7 @@ from django.http import HttpRequest, HttpResponse
 from django.template.defaultfilters import pluralize
 from unfold.decorators import action
 from unfold.enums import ActionVariant
+from unfold.widgets import UnfoldAdminTextareaWidget
 
 from fernpay.core.consoles.admin import ActionResult, ServiceAdmin
 from fernpay.core.consoles.forms import ActionForm, UsdAmountField
@@ -29,7 +30,7 @@ class PayoutMethodForm(ActionForm):
     )
     business_days = forms.IntegerField(label="Business days to arrive", min_value=1, max_value=30)
     currencies = forms.CharField(
-        widget=forms.Textarea,
+        widget=UnfoldAdminTextareaWidget({"rows": 8}),
         required=False,
         max_length=2000,
         help_text="Codes separated by spaces or commas. With none, workers can’t use this method.",

@@ -45,17 +45,12 @@ class ProgressFilter(admin.SimpleListFilter):
 
     def get_conditions(self) -> dict[str, Q]:
         is_open, is_waiting = Q(state__in=OPEN_STATES), Q(state=PayoutState.QUEUED)
+        is_late_in_utc = Q(transaction__expected_on__lt=timezone.now().date())
         return {
             "waiting": is_waiting,
             "in-progress": is_open & ~is_waiting,
             "needs-attention": ~Q(review_reason=""),
-            "overdue": is_open
-            & (
-                Q(transaction__expected_on__lt=timezone.now().date())
-                | Q(overdue_notified_at__isnull=False)
-            ),
-            "paid": Q(state=PayoutState.PAID),
-            "failed-or-returned": Q(state__in=[PayoutState.FAILED, PayoutState.RETURNED]),
+            "overdue": is_open & (is_late_in_utc | Q(overdue_notified_at__isnull=False)),
         }
 
 
@@ -72,7 +67,7 @@ class PayoutAdmin(ServiceAdmin):
         "render_status",
         "render_amount",
     ]
-    list_filter = [ProgressFilter, "destination_type", "provider"]
+    list_filter = [ProgressFilter, "state", "destination_type", "provider"]
     search_fields = ["reference", "user__full_name", "user__email", "payout_reference"]
     search_help_text = "Search by reference or worker"
     ordering = ["-created_at", "-id"]

@@ -33,7 +33,7 @@ def summarize_payout(payout: Withdrawal) -> list[tuple[str, object]]:
     return [
         ("Payout", payout),
         ("Worker", payout.user),
-        ("To", f"{payout.get_destination_type_display()} {payout.destination_summary}"),
+        (payout.get_destination_type_display(), payout.destination_summary),
         ("Amount", format_money(payout.target_amount_minor, payout.target_currency)),
         ("From their balance", format_money(payout.source_cents)),
     ]
