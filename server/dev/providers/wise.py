@@ -21,6 +21,7 @@ class FakeWise(FakeProvider):
     def __init__(self) -> None:
         super().__init__()
         self.has_funds = True
+        self.contact_name = "Amara Ngozi OKAFOR"
         self.bank_pay_out = "BANK_TRANSFER"
         self.required_details = {
             "australian": {"address", "bsbCode", "accountNumber"},
@@ -59,7 +60,7 @@ class FakeWise(FakeProvider):
         if request.line == CREATE_ACCOUNT:
             return self._create_account(request.body)
         if re.fullmatch(CREATE_CONTACT, request.line):
-            return FakeResponse(200, {"contactId": str(uuid.uuid4())})
+            return FakeResponse(200, {"contactId": str(uuid.uuid4()), "name": self.contact_name})
         if request.line == CREATE_QUOTE:
             return self._create_quote(request.body)
         if request.line == CREATE_TRANSFER:

@@ -95,6 +95,9 @@ class Withdrawal(BaseModel):
 
     state = models.CharField(choices=PayoutState, default=PayoutState.QUEUED)
     provider = models.CharField(choices=Provider)
+    reroute_reason = models.CharField(
+        blank=True, help_text="Why the configured provider left this payout to the operator."
+    )
     batch = models.ForeignKey(
         PayoutBatch, null=True, on_delete=models.PROTECT, related_name="withdrawals"
     )

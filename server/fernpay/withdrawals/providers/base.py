@@ -1,4 +1,7 @@
-"""The interface of a payout provider. No error message may contain a destination's details."""
+"""The interface of a payout provider.
+
+The operator reads the error messages, which must not contain a destination's details.
+"""
 
 from collections.abc import Callable
 from dataclasses import dataclass

@@ -10,6 +10,7 @@ from typing import Any
 
 import requests
 from django.conf import settings
+from rapidfuzz import fuzz, utils
 
 from fernpay.core.currencies import USD
 from fernpay.fx.wise import send_wise_request
@@ -25,6 +26,7 @@ from fernpay.withdrawals.providers.base import (
 )
 from fernpay.withdrawals.providers.wise_recipients import build_recipient_account
 
+MIN_NAME_SIMILARITY = 80
 UNFUNDED_STATUS = "incoming_payment_waiting"
 CANCELLED_STATUS = "cancelled"
 OUTCOME_BY_STATUS = {
@@ -77,7 +79,7 @@ def _create_transfer(withdrawal: Withdrawal) -> Any:
         },
     )
     if quote["payOut"] == "SWIFT":
-        raise UnsupportedRouteError("banks on a SWIFT route may deduct fees from target_amount")
+        raise UnsupportedRouteError("Wise would use SWIFT, where banks may deduct fees.")
     transfer = _create_resource(
         "/transfers",
         {
@@ -89,7 +91,7 @@ def _create_transfer(withdrawal: Withdrawal) -> Any:
     )
     target = (Decimal(str(transfer["targetValue"])), transfer["targetCurrency"])
     if target != (withdrawal.target_amount, withdrawal.target_currency):
-        raise UnsupportedRouteError("the transfer's targetValue differs from target_amount")
+        raise UnsupportedRouteError("Wise would not deliver exactly the quoted amount.")
     return transfer
 
 
@@ -104,6 +106,12 @@ def _create_recipient(withdrawal: Withdrawal) -> dict[str, Any]:
         {"identifier": details["email"], "targetCurrency": currency},
         params={"isDirectIdentifierCreation": "true"},
     )
+    name_similarity = fuzz.token_set_ratio(
+        contact["name"], details["holder_name"], processor=utils.default_process
+    )
+    # A mistyped email address can belong to someone else's Wise account.
+    if name_similarity < MIN_NAME_SIMILARITY:
+        raise UnsupportedRouteError("The Wise account with this email is in another name.")
     return {"contactId": contact["contactId"]}
 
 
@@ -112,7 +120,7 @@ def _create_resource(
 ) -> Any:
     response = _call_api("POST", path, json=body, params=params)
     if not response.ok:
-        raise UnsupportedRouteError(f"POST {path} returned HTTP {response.status_code}")
+        raise UnsupportedRouteError(f"Wise refused POST {path}: HTTP {response.status_code}.")
     return response.json()
 
 

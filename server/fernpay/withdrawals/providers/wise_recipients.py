@@ -38,7 +38,7 @@ def _get_route(details: Details, currency: str) -> tuple[str, dict[str, str]]:
     if "iban" in details:
         return "iban", {"IBAN": details["iban"]}
     if currency not in LOCAL_ROUTES or is_bic(details["bank_code"]):
-        raise UnsupportedRouteError(f"no Wise route for this kind of {currency} account")
+        raise UnsupportedRouteError(f"Wise needs more details for this {currency} account.")
     account_type, bank_code_name = LOCAL_ROUTES[currency]
     return account_type, {
         "accountNumber": details["account_number"],

@@ -74,5 +74,6 @@ def _build_row(payout: Withdrawal) -> dict[str, str]:
         "Amount": str(payout.target_amount),
         "Currency": payout.target_currency,
         **label_details(payout.destination_type, payout.destination_details),
+        "Note": payout.reroute_reason,
         **dict.fromkeys(RESULT_COLUMNS, ""),
     }

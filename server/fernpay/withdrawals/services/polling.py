@@ -39,8 +39,7 @@ MAX_TIME_IN_PROGRESS = timedelta(days=35)
 
 def poll_payout(*, withdrawal_id: UUID) -> None:
     """Fetch and apply the status, if a poll is due."""
-    with atomic(durable=True):
-        leased = acquire_lease(list_due_polls(), withdrawal_id)
+    leased = _start_poll(withdrawal_id)
     if leased is None:
         return
     try:
@@ -49,6 +48,19 @@ def poll_payout(*, withdrawal_id: UUID) -> None:
         schedule_retry(leased, error)
     else:
         _apply_status(leased, status)
+
+
+@atomic(durable=True)
+def _start_poll(withdrawal_id: UUID) -> Withdrawal | None:
+    withdrawal = acquire_lease(list_due_polls(), withdrawal_id)
+    # Checked before the call, so that a payout whose polls always fail reaches the operator too.
+    if withdrawal and _is_stalled(withdrawal) and not withdrawal.review_reason:
+        request_review(
+            withdrawal,
+            f"{withdrawal.get_provider_display()} has not finished this payout in "
+            f"{MAX_TIME_IN_PROGRESS.days} days.",
+        )
+    return withdrawal
 
 
 @atomic
@@ -103,17 +115,18 @@ def _record_return(withdrawal: Withdrawal, status: PayoutStatus) -> None:
 
 
 def _update_review(withdrawal: Withdrawal, status: PayoutStatus) -> None:
-    provider_name = withdrawal.get_provider_display()
-    age = timezone.now() - withdrawal.created_at
     if status.outcome == Outcome.UNKNOWN:
         request_review(
-            withdrawal, f"{provider_name} reports an unknown status: {status.provider_status}."
-        )
-    elif withdrawal.state == PayoutState.SUBMITTED and age > MAX_TIME_IN_PROGRESS:
-        request_review(
             withdrawal,
-            f"{provider_name} has not finished this payout in {MAX_TIME_IN_PROGRESS.days} days.",
+            f"{withdrawal.get_provider_display()} reports an unknown status: "
+            f"{status.provider_status}.",
         )
-    elif withdrawal.state != PayoutState.UNCONFIRMED and withdrawal.review_reason:
+    elif withdrawal.review_reason and not _is_stalled(withdrawal):
         withdrawal.review_reason = ""
         withdrawal.save(update_fields=["review_reason"])
+
+
+def _is_stalled(withdrawal: Withdrawal) -> bool:
+    if withdrawal.state == PayoutState.SUBMITTED:
+        return timezone.now() - withdrawal.created_at > MAX_TIME_IN_PROGRESS
+    return withdrawal.state == PayoutState.UNCONFIRMED

@@ -42,8 +42,7 @@ def submit_payout(*, withdrawal_id: UUID) -> None:
     except (ProviderError, ProviderUnavailableError) as error:
         schedule_retry(leased, error)
     except UnsupportedRouteError as error:
-        logger.info("Moving %s to the operator queue: %s", leased.reference, error)
-        _move_to_operator_queue(leased)
+        _move_to_operator_queue(leased, str(error))
     except PayoutRejectedError as error:
         logger.warning("Payout %s was rejected: %s", leased.reference, error)
         _record_rejection(leased)
@@ -103,9 +102,10 @@ def _record_rejection(leased: Withdrawal) -> None:
 
 
 @atomic
-def _move_to_operator_queue(leased: Withdrawal) -> None:
+def _move_to_operator_queue(leased: Withdrawal, reason: str) -> None:
     if withdrawal := lock_if_leased(leased):
         withdrawal.provider = Provider.OPERATOR
+        withdrawal.reroute_reason = reason
         withdrawal.state = PayoutState.QUEUED
         withdrawal.review_reason = ""
         withdrawal.next_call_at = None

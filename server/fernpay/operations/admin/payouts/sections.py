@@ -4,7 +4,7 @@ from django.utils.safestring import SafeString
 from fernpay.core.consoles.display import Tone, render_badge, render_link
 from fernpay.core.consoles.sections import FactList, Figure, FigureRow, Notice, Section
 from fernpay.core.money import format_money
-from fernpay.withdrawals.choices import PayoutState, Provider
+from fernpay.withdrawals.choices import OPEN_STATES, PayoutState, Provider
 from fernpay.withdrawals.details import label_details
 from fernpay.withdrawals.models import Withdrawal
 from fernpay.withdrawals.services.manual_settlement import is_in_progress_at_provider
@@ -63,6 +63,8 @@ def _build_notices(payout: Withdrawal) -> list[Notice]:
         return [Notice(payout.review_reason, "danger")]
     if is_on_hold(payout):
         return [Notice("The worker is suspended, so this is neither sent nor exported.", "warning")]
+    if payout.reroute_reason and payout.state in OPEN_STATES:
+        return [Notice(payout.reroute_reason, "warning")]
     if is_in_progress_at_provider(payout):
         return [Notice(f"This settles when {payout.get_provider_display()} reports the outcome.")]
     if payout.state == PayoutState.QUEUED and payout.provider == Provider.OPERATOR:

@@ -63,6 +63,13 @@ def test_payout_in_progress_for_35_days_goes_to_review(provider, payout):
     assert "35 days" in run_tasks(days=36).review_reason
 
 
+def test_payout_whose_polls_fail_for_35_days_goes_to_review(provider, payout):
+    run_tasks()
+    provider.refuse_next("GET .*", FakeResponse(500))
+
+    assert "35 days" in run_tasks(days=36).review_reason
+
+
 def test_late_return_of_unstated_amount_waits_for_operator(worker, provider, payout):
     run_until_paid(provider)
     provider.refund_payments()

@@ -4,6 +4,7 @@ from dev.providers.server import FakeResponse
 from dev.providers.wise import API_TOKEN, CREATE_CONTACT, CREATE_TRANSFER, FUND_TRANSFER
 from fernpay.ledger.tests.factories import get_balances
 from fernpay.withdrawals.selectors import list_exportable_payouts
+from fernpay.withdrawals.services.batches import create_payout_batch, download_payout_batch
 from fernpay.withdrawals.tests.factories import HOLDER, withdraw_funds
 from fernpay.withdrawals.tests.providers.scheduler import run_tasks
 
@@ -70,6 +71,21 @@ def test_undiscoverable_wise_account_goes_to_operator(wise, payout):
     wise.refuse_next(CREATE_CONTACT, FakeResponse(422))
 
     assert_moves_to_operator_queue(wise, payout)
+
+
+def test_wise_account_in_another_name_goes_to_operator(wise, payout):
+    wise.contact_name = "Amara Johnson"
+
+    assert_moves_to_operator_queue(wise, payout)
+
+
+def test_batch_file_says_why_wise_did_not_pay(wise, payout):
+    wise.contact_name = "Amara Johnson"
+    run_tasks()
+
+    [row] = download_payout_batch(batch_id=create_payout_batch(destination_type="wise").id).rows
+
+    assert "The Wise account with this email is in another name." in row
 
 
 def test_transfer_of_another_amount_is_not_funded(wise, payout):
