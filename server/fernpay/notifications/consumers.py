@@ -3,7 +3,7 @@
 The client sends its session token as the first text frame, so that no URL or access log holds it.
 The server then sends JSON objects:
 
-    {"type": "ready"}                         refetch everything; later changes will be announced
+    {"type": "ready"}                         refetch everything: sent first, and after a loss
     {"type": "changed", "resources": [...]}   refetch these values of `Resource`
     {"type": "heartbeat"}                     every HEARTBEAT_INTERVAL_SECONDS
 """
@@ -19,9 +19,9 @@ from django.db import Error as DatabaseError
 from redis import RedisError
 
 from fernpay.notifications.live import (
-    is_connection_active,
+    find_active_connection,
     register_connection,
-    remove_connections,
+    remove_connection,
 )
 from fernpay.users.authentication import find_session
 
@@ -41,6 +41,7 @@ class CloseCode:
 
 class LiveConsumer(AsyncWebsocketConsumer):
     is_authenticated = False
+    change_count = 0
     timer_task: asyncio.Task[None] | None = None
 
     async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
@@ -49,11 +50,11 @@ class LiveConsumer(AsyncWebsocketConsumer):
             await super().__call__(scope, receive, send)
         except RedisError as error:
             logger.warning("Closing a socket because the channel layer failed: %r", error)
-            await self.close(CloseCode.RECONNECT)
+            await send({"type": "websocket.close", "code": CloseCode.RECONNECT})
         finally:
             self._cancel_timer()
             if self.is_authenticated:
-                await database_sync_to_async(remove_connections)([self.channel_name])
+                await database_sync_to_async(remove_connection)(self.channel_name)
 
     async def connect(self) -> None:
         await self.accept()
@@ -76,6 +77,7 @@ class LiveConsumer(AsyncWebsocketConsumer):
         self.timer_task = asyncio.create_task(self._send_heartbeats(session_token))
 
     async def send_changes(self, event: dict[str, Any]) -> None:
+        self.change_count += 1
         await self._send_json({"type": "changed", "resources": event["resources"]})
 
     async def end_session(self, event: dict[str, Any]) -> None:
@@ -86,22 +88,22 @@ class LiveConsumer(AsyncWebsocketConsumer):
         await self.close(CloseCode.AUTHENTICATION_TIMEOUT)
 
     async def _send_heartbeats(self, session_token: str) -> None:
-        while True:
-            await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
-            if close_code := await self._find_close_code(session_token):
-                await self.close(close_code)
-                return
-            await self._send_json({"type": "heartbeat"})
-
-    @database_sync_to_async
-    def _find_close_code(self, session_token: str) -> int | None:
-        """Detect what no event reports: an expired session, or an event that was not published."""
+        """Also detect what no event reports: a lost change, or a session that has ended."""
         try:
-            if is_connection_active(self.channel_name):
-                return None
-            return CloseCode.RECONNECT if find_session(session_token) else CloseCode.INVALID_SESSION
+            while True:
+                await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
+                connection = await database_sync_to_async(find_active_connection)(self.channel_name)
+                if connection is None:
+                    break
+                await self._send_json({"type": "heartbeat"})
+                if connection.change_count != self.change_count:
+                    self.change_count = connection.change_count
+                    await self._send_json({"type": "ready"})
+            session = await database_sync_to_async(find_session)(session_token)
         except DatabaseError:
-            return CloseCode.RECONNECT
+            await self.close(CloseCode.RECONNECT)
+        else:
+            await self.close(CloseCode.RECONNECT if session else CloseCode.INVALID_SESSION)
 
     def _cancel_timer(self) -> None:
         if self.timer_task:

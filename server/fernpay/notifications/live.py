@@ -3,6 +3,9 @@
 The process that commits also publishes, so a socket message never waits in a task queue. Open
 sockets are rows and not channel groups: a payroll run then costs one query and one message per
 open socket, however many workers it pays.
+
+Redis can lose an event. Each row therefore counts the changes published to it, and its consumer
+compares that with the number received at every heartbeat.
 """
 
 import asyncio
@@ -13,10 +16,9 @@ from typing import Any
 from uuid import UUID
 
 from asgiref.sync import async_to_sync
-from channels.exceptions import ChannelFull
 from channels.layers import get_channel_layer
 from django.db import transaction
-from django.db.models import QuerySet
+from django.db.models import F, QuerySet
 from django.utils import timezone
 from redis import RedisError
 
@@ -39,12 +41,12 @@ def register_connection(*, session: DeviceSession, channel_name: str) -> None:
         [LiveConnection(session=session, channel_name=channel_name)],
         update_conflicts=True,
         unique_fields=["session"],
-        update_fields=["channel_name", "created_at"],
+        update_fields=["channel_name", "change_count", "created_at"],
     )
 
 
-def remove_connections(channel_names: Collection[str]) -> None:
-    LiveConnection.objects.filter(channel_name__in=channel_names).delete()
+def remove_connection(channel_name: str) -> None:
+    LiveConnection.objects.filter(channel_name=channel_name).delete()
 
 
 def remove_stale_connections() -> None:
@@ -52,18 +54,20 @@ def remove_stale_connections() -> None:
     LiveConnection.objects.filter(created_at__lt=timezone.now() - MAX_CONNECTION_AGE).delete()
 
 
-def is_connection_active(channel_name: str) -> bool:
-    return _get_active_connections().filter(channel_name=channel_name).exists()
+def find_active_connection(channel_name: str) -> LiveConnection | None:
+    return _get_active_connections().filter(channel_name=channel_name).first()
 
 
 def publish_changes_on_commit(resources_by_user_id: Mapping[UUID, Collection[str]]) -> None:
     def publish_changes() -> None:
         connections = _get_active_connections().filter(session__user__in=list(resources_by_user_id))
-        _publish_events(
-            {
-                name: {"type": "send.changes", "resources": sorted(resources_by_user_id[user_id])}
-                for name, user_id in connections.values_list("channel_name", "session__user")
-            }
+        events = {
+            name: {"type": "send.changes", "resources": sorted(resources_by_user_id[user_id])}
+            for name, user_id in connections.values_list("channel_name", "session__user")
+        }
+        _publish_events(events)
+        LiveConnection.objects.filter(channel_name__in=list(events)).update(
+            change_count=F("change_count") + 1
         )
 
     transaction.on_commit(publish_changes, robust=True)
@@ -89,10 +93,8 @@ def _publish_events(events: EventsByChannel) -> None:
         return
     try:
         async_to_sync(_send_events)(events)
-    except (ChannelFull, RedisError, TimeoutError) as error:
+    except (RedisError, TimeoutError) as error:
         logger.warning("Publishing to %d sockets failed: %r", len(events), error)
-        # A socket without a row closes at its next heartbeat. The app reconnects and refetches.
-        remove_connections(list(events))
 
 
 async def _send_events(events: EventsByChannel) -> None:

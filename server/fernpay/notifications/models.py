@@ -118,6 +118,7 @@ class LiveConnection(BaseModel):
 
     session = models.OneToOneField(DeviceSession, on_delete=models.CASCADE, related_name="+")
     channel_name = models.CharField(unique=True)
+    change_count = models.IntegerField(default=0, help_text="Changes published, received or not.")
 
     def __str__(self) -> str:
         return self.channel_name

@@ -71,6 +71,10 @@ class Migration(migrations.Migration):
                 ),
                 ("channel_name", models.CharField(unique=True)),
                 (
+                    "change_count",
+                    models.IntegerField(default=0, help_text="Changes published, received or not."),
+                ),
+                (
                     "session",
                     models.OneToOneField(
                         on_delete=django.db.models.deletion.CASCADE,

@@ -16,6 +16,7 @@ from fernpay.users.tests.factories import UserFactory
 pytestmark = pytest.mark.django_db(transaction=True)
 
 RECEIVE_TIMEOUT_SECONDS = 10
+MAX_HEARTBEAT_COUNT = 100
 
 
 @pytest.fixture(autouse=True)
@@ -54,8 +55,16 @@ async def receive_message(communicator):
     return await communicator.receive_json_from(RECEIVE_TIMEOUT_SECONDS)
 
 
+async def receive_non_heartbeat_message(communicator):
+    for _ in range(MAX_HEARTBEAT_COUNT):
+        message = await receive_message(communicator)
+        if message["type"] != "heartbeat":
+            return message
+    return None
+
+
 async def receive_close_code(communicator):
-    for _ in range(100):
+    for _ in range(MAX_HEARTBEAT_COUNT):
         event = await communicator.receive_output(RECEIVE_TIMEOUT_SECONDS)
         if event["type"] == "websocket.close":
             return event["code"]
@@ -132,14 +141,24 @@ async def test_expiry_closes_socket_at_next_heartbeat(
     assert await receive_close_code(socket) == CloseCode.INVALID_SESSION
 
 
-async def test_failed_publish_makes_client_reconnect(
+async def test_lost_change_makes_client_refetch_at_next_heartbeat(
     short_heartbeat_interval, socket, worker, monkeypatch
 ):
     monkeypatch.setattr(InMemoryChannelLayer, "send", raise_connection_error)
 
     await database_sync_to_async(create_notification)(worker)
 
-    assert await receive_close_code(socket) == CloseCode.RECONNECT
+    assert await receive_non_heartbeat_message(socket) == {"type": "ready"}
+
+
+async def test_lost_revocation_closes_socket_at_next_heartbeat(
+    short_heartbeat_interval, socket, worker, monkeypatch
+):
+    monkeypatch.setattr(InMemoryChannelLayer, "send", raise_connection_error)
+
+    await database_sync_to_async(revoke_sessions)(sessions=worker.sessions.all())
+
+    assert await receive_close_code(socket) == CloseCode.INVALID_SESSION
 
 
 async def test_channel_layer_failure_makes_client_reconnect(socket, worker, monkeypatch):
