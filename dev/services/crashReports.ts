@@ -1,3 +1,4 @@
 import type { CrashReportService } from '@/services/crashReports';
 
-export const browserCrashReportService: CrashReportService = {};
+/** React already writes each error that a boundary catches to the browser's console. */
+export const browserCrashReportService: CrashReportService = { reportError: () => {} };

@@ -1,18 +1,11 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import { NotificationResourcesItem } from './generated';
+
 /** The first element of a query key. The server names these when something changes. */
-export type Resource =
-  | 'session'
-  | 'wallet'
-  | 'destinations'
-  | 'auto_withdrawal'
-  | 'cards'
-  | 'expenses'
-  | 'timeoff'
-  | 'contracts'
-  | 'insurance'
-  | 'payslips'
-  | 'notifications';
+export type Resource = NotificationResourcesItem;
+
+export const ALL_RESOURCES = Object.values(NotificationResourcesItem);
 
 export function invalidateResources(
   queryClient: QueryClient,

@@ -1,5 +1,5 @@
 import type { CrashReportService } from '@/services/crashReports';
 
 export function createFakeCrashReportService(): CrashReportService {
-  return {};
+  return { reportError: jest.fn() };
 }

@@ -1,5 +1,16 @@
-import type { PushService } from '@/services/push';
+import type { PushPermission, PushService } from '@/services/push';
 
-export function createFakePushService(): PushService {
-  return {};
+export const PUSH_TOKEN = 'ExponentPushToken[test]';
+
+export function createFakePushService(initialPermission: PushPermission = 'denied'): PushService {
+  let permission = initialPermission;
+  return {
+    getPermission: jest.fn(async () => permission),
+    requestPermission: jest.fn(async () => (permission = 'granted')),
+    openSystemSettings: jest.fn(async () => {}),
+    getToken: jest.fn(async () => PUSH_TOKEN),
+    unregisterDevice: jest.fn(async () => {}),
+    subscribeToMessages: jest.fn(() => () => {}),
+    subscribeToTaps: jest.fn(() => () => {}),
+  };
 }
