@@ -7,8 +7,8 @@ from fernpay.ocr.extraction.suggestion import Suggestion
 
 # The worker's country outweighs one weak clue, such as a single word or place name.
 WORKER_COUNTRY_SCORE = 1.75
-# Among countries with equal evidence, these issue most receipts with their symbol or language.
-DEFAULT_COUNTRIES = ["US", "GB", "DE", "FR", "ES", "IT", "NL", "BR", "JP", "CN", "IN", "ID", "SE"]
+# Decides between countries with equal evidence: the largest user of each shared clue comes first.
+DEFAULT_COUNTRIES = ["US", "GB", "DE", "FR", "ES", "IT", "NL", "BR", "IN", "ID", "JP", "CN", "SE"]
 MIN_CONCLUSIVE_SCORE = 2.5
 MIN_CONCLUSIVE_LEAD = 1
 INFERRED_CONFIDENCE = 0.8

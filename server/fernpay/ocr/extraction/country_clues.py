@@ -58,6 +58,7 @@ def score_countries(lines: list[Line]) -> dict[str, float]:
         (3, _find_scripts(text)),
         (1.5, _find_words(folded_text)),
         (1.5, _find_places(lines)),
+        (1.5, _find_whole_thousands(text)),
         (1, _find_national_phone_number(folded_text)),
     ]
     scores: dict[str, float] = defaultdict(float)
@@ -121,6 +122,13 @@ def _find_words(folded_text: str) -> Iterator[set[str]]:
     highest_count = max(word_counts.values())
     languages = [language for language, count in word_counts.items() if count == highest_count]
     yield from [set().union(*map(locales.get_language_countries, languages))] * highest_count
+
+
+def _find_whole_thousands(text: str) -> Iterator[set[str]]:
+    """Yield the countries without minor units in cash, if most prices look like "45.000"."""
+    grouped_count = len(re.findall(r"\d\d[.,]\d{3}(?![\d.,])", text))
+    if grouped_count > len(re.findall(r"\d[.,]\d\d(?![\d.,])", text)):
+        yield locales.get_countries_without_cents()
 
 
 def _find_places(lines: list[Line]) -> Iterator[set[str]]:

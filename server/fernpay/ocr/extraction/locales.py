@@ -25,6 +25,20 @@ def get_country_currency(country: str, day: date) -> str | None:
 
 
 @cache
+def get_countries_without_cents() -> set[str]:
+    currencies = {
+        currency
+        for currency, (_, _, cash_digits, _) in get_global("currency_fractions").items()
+        if cash_digits == 0
+    }
+    return {
+        country
+        for country in get_country_names()
+        if get_country_currency(country, date.max) in currencies
+    }
+
+
+@cache
 def get_languages(country: str) -> list[str]:
     """Return the official languages, the most widely spoken first."""
     return [name.split("_")[0] for name in get_official_languages(country, de_facto=True)]

@@ -39,6 +39,10 @@ def test_total_without_currency_evidence_is_not_confident_in_any_country():
     assert max(confidences) < 0.6
 
 
+def test_whole_thousands_exclude_a_currency_with_cents():
+    assert read_lines("Gracias", "Total | 45.000").currency.value != "EUR"
+
+
 def test_item_name_is_not_a_currency_code():
     reading = read_lines("Paper CUP | 0.50", "Total | 0.50", worker_country="GB")
 
