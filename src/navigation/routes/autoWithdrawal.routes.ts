@@ -1,1 +1,7 @@
-export const autoWithdrawalScreens = {};
+import { AutoWithdrawFormScreen } from '@/screens/autoWithdrawal/AutoWithdrawFormScreen';
+import { AutoWithdrawScreen } from '@/screens/autoWithdrawal/AutoWithdrawScreen';
+
+export const autoWithdrawalScreens = {
+  AutoWithdraw: { screen: AutoWithdrawScreen, linking: 'auto-withdraw' },
+  AutoWithdrawForm: { screen: AutoWithdrawFormScreen },
+};
