@@ -63,11 +63,11 @@ def _send_messages(messages: dict[RowT, EmailMessage]) -> Iterator[RowT]:
         return
     with get_connection() as connection:
         for row, message in messages.items():
-            if _send_message(connection, message):
+            if send_message(connection, message):
                 yield row
 
 
-def _send_message(connection: BaseEmailBackend, message: EmailMessage) -> bool:
+def send_message(connection: BaseEmailBackend, message: EmailMessage) -> bool:
     """Return False if the server deferred `message`. One refusal must not stop the batch."""
     try:
         connection.send_messages([message])
