@@ -1,17 +1,18 @@
 """Contract offers and unconfirmed addresses for end-to-end tests."""
 
+from uuid import uuid4
+
 from django.shortcuts import get_object_or_404
 from django.urls import path
 from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from dev.accounts import EMPLOYER_NAME
 from dev.seed.contracts import offer_contract
-from dev.tools.workers import DevAPIView
-from fernpay.contracts.models import Employer
+from dev.tools.workers import PAY_ANCHOR_DATE, DevAPIView
 from fernpay.contracts.serializers import ContractSerializer
 from fernpay.contracts.services.email_confirmation import create_confirmation_token
+from fernpay.contracts.services.employers import create_employer
 from fernpay.core.serializers import CamelCaseSerializer, validate_input
 from fernpay.users.models import User
 
@@ -26,8 +27,11 @@ def get_worker_or_404(request: Request) -> User:
 
 class OfferView(DevAPIView):
     def post(self, request: Request) -> Response:
-        employer = Employer.objects.get(name=EMPLOYER_NAME)
-        contract = offer_contract(employer, get_worker_or_404(request))
+        user = get_worker_or_404(request)
+        employer = create_employer(
+            name=f"Studio {uuid4().hex[:8]}", pay_anchor_date=PAY_ANCHOR_DATE
+        )
+        contract = offer_contract(employer, user)
         return Response(ContractSerializer(contract).data, status=201)
 
 

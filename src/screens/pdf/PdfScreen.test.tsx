@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
 import type { PdfViewProps } from '@/services/pdfViewer';
+import { setAuthSession } from '@/store/auth.store';
 import { createFakeServices } from '@/testing/fakes';
 import { buildContract, CONTRACT_ID } from '@/testing/fixtures/contracts';
 import { pressButton } from '@/testing/interactions';
@@ -33,6 +34,18 @@ it('opens a downloaded contract offline without another request', async () => {
 
   expect(await screen.findByRole('document')).toBeVisible();
   expect(requests).toHaveLength(1);
+});
+
+it('deletes downloaded files when the session ends', async () => {
+  mockEndpoint('get', DOCUMENT_PATH, '%PDF');
+  const { files } = await openDocument();
+  await screen.findByRole('document');
+  const [path = ''] = jest.mocked(files.saveFile).mock.lastCall ?? [];
+  expect(await files.getFileUri(path)).not.toBeNull();
+
+  await act(async () => setAuthSession(null));
+
+  expect(await files.getFileUri(path)).toBeNull();
 });
 
 it('shares the downloaded file', async () => {

@@ -3,6 +3,7 @@
 import hashlib
 import io
 from typing import IO
+from uuid import uuid4
 
 from django.core.files import File
 from django.core.files.base import ContentFile
@@ -14,7 +15,7 @@ from pypdf.errors import FileNotDecryptedError
 
 from fernpay.contracts.models import Contract
 from fernpay.contracts.notices import notify_worker
-from fernpay.contracts.services.revisions import lock_contract
+from fernpay.contracts.services.revisions import discard_document, lock_contract, start_revision
 from fernpay.core.errors import DomainError
 from fernpay.core.pdf import render_pdf
 
@@ -39,9 +40,10 @@ def ensure_document(*, contract: Contract) -> None:
     # The update matches no row if the terms changed or another request stored a PDF meanwhile.
     while not contract.document:
         content = render_pdf("contracts/contract.html", {"title": "Contract", "contract": contract})
-        Contract.objects.filter(id=contract.id, revision=contract.revision, document="").update(
-            document=_store_document(contract, content), document_sha256=_hash_document(content)
-        )
+        stored_name = _store_document(contract, content)
+        unchanged = Contract.objects.filter(id=contract.id, revision=contract.revision, document="")
+        if not unchanged.update(document=stored_name, document_sha256=_hash_document(content)):
+            default_storage.delete(stored_name)
         contract.refresh_from_db()
 
 
@@ -53,25 +55,24 @@ def attach_document(*, contract: Contract, file: "File[bytes] | IO[bytes]") -> N
     with transaction.atomic():
         lock_contract(contract)
         if contract.signed_name:
+            default_storage.delete(stored_name)
             raise DomainError("document_signed", "A signed document can’t be replaced.")
-        was_available = bool(contract.document)
-        contract.document = stored_name
-        contract.document_sha256 = _hash_document(content)
-        contract.is_document_uploaded = True
-        contract.revision += 1
-        contract.save()
-        if was_available:
+        if contract.document:
             notify_worker(
                 contract,
                 title="Your contract has a new document",
                 body=f"{contract.employer.name} replaced the document of your contract.",
             )
+        discard_document(contract)
+        contract.document = stored_name
+        contract.document_sha256 = _hash_document(content)
+        contract.is_document_uploaded = True
+        start_revision(contract)
 
 
 def _store_document(contract: Contract, content: bytes) -> str:
-    # Content addressing keeps a storage that overwrites files from replacing a signed one.
-    name = f"contracts/{contract.id}/{_hash_document(content)[:32]}.pdf"
-    return default_storage.save(name, ContentFile(content))
+    # S3 overwrites a file of the same name, which could be a signed one.
+    return default_storage.save(f"contracts/{contract.id}/{uuid4().hex}.pdf", ContentFile(content))
 
 
 def _hash_document(content: bytes) -> str:

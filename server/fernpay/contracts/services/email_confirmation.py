@@ -52,4 +52,4 @@ def redeem_confirmation_token(*, user: User, token: str) -> None:
 
 
 def _get_signer(user: User) -> TimestampSigner:
-    return TimestampSigner(salt=f"email-confirmation:{user.id}:{user.email}", sep=".")
+    return TimestampSigner(salt=f"email-confirmation:{user.id}:{user.email}")

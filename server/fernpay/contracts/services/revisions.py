@@ -2,8 +2,13 @@
 
 from http import HTTPStatus
 
+from django.core.files.storage import default_storage
+from django.db import transaction
+
 from fernpay.contracts.models import Contract, ContractStatus
 from fernpay.core.errors import DomainError
+from fernpay.notifications.models import Resource
+from fernpay.notifications.services import announce_changes
 
 OPEN_STATUSES = (ContractStatus.PENDING_SIGNATURE, ContractStatus.ACTIVE)
 
@@ -28,9 +33,18 @@ def start_revision(contract: Contract) -> None:
         return
     contract.revision += 1
     if not contract.is_document_uploaded:
-        contract.document = ""
-        contract.document_sha256 = ""
-    contract.save(update_fields=["revision", "document", "document_sha256"])
+        discard_document(contract)
+    contract.save(update_fields=["revision", "document", "document_sha256", "is_document_uploaded"])
+    if contract.user_id:
+        announce_changes(user_ids=[contract.user_id], resources=[Resource.CONTRACTS])
+
+
+def discard_document(contract: Contract) -> None:
+    """Detach the document from `contract`, without saving, and delete the file after commit."""
+    if name := contract.document.name:
+        transaction.on_commit(lambda: default_storage.delete(name), robust=True)
+    contract.document = ""
+    contract.document_sha256 = ""
 
 
 def check_revision(contract: Contract, expected_revision: int) -> None:

@@ -1,6 +1,7 @@
 import io
 
 import pytest
+from django.core.files.storage import default_storage
 from pypdf import PdfReader, PdfWriter
 
 from fernpay.contracts.models import Contract
@@ -45,6 +46,16 @@ def test_document_of_stale_terms_is_not_stored(offer):
     add_allowance(contract=offer, name="Internet", amount_minor=5_000, frequency="monthly")
 
     assert "Internet" in extract_text(stale_offer)
+
+
+def test_change_of_terms_deletes_outdated_file(offer, django_capture_on_commit_callbacks):
+    read_document(contract=offer)
+    outdated_name = offer.document.name
+
+    with django_capture_on_commit_callbacks(execute=True):
+        add_allowance(contract=offer, name="Internet", amount_minor=5_000, frequency="monthly")
+
+    assert not default_storage.exists(outdated_name)
 
 
 def test_upload_replaces_rendered_document(offer):

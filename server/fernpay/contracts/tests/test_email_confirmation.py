@@ -1,5 +1,6 @@
 import re
 from datetime import timedelta
+from urllib.parse import quote, unquote
 
 import pytest
 from django.utils import timezone
@@ -20,7 +21,7 @@ def worker(db):
 @pytest.fixture
 def mailed_token(api_client, mailoutbox):
     api_client.post("/me/email-confirmation/link")
-    return re.search(r"/confirm-email\?token=(\S+)", mailoutbox[0].body)[1]
+    return unquote(re.search(r"/confirm-email\?token=(\S+)", mailoutbox[0].body)[1])
 
 
 def post_token(client, token):
@@ -36,7 +37,7 @@ def test_mailed_token_links_waiting_contract(api_client, worker, mailed_token):
 def test_opening_link_only_offers_to_open_app(client, worker, mailed_token):
     response = client.get("/confirm-email", {"token": mailed_token})
 
-    assert f'href="fernpay://confirm-email/{mailed_token}"' in response.text
+    assert f'href="fernpay://confirm-email/{quote(mailed_token)}"' in response.text
     assert not worker.contracts.exists()
 
 

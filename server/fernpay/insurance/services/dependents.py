@@ -10,6 +10,8 @@ from fernpay.insurance.pricing import compute_new_dependent_cents
 from fernpay.insurance.services.billing import charge_premium, check_expected_price
 from fernpay.insurance.services.policies import check_open
 from fernpay.insurance.services.renewals import lock_policy, settle_policy
+from fernpay.notifications.models import Resource
+from fernpay.notifications.services import announce_changes
 
 
 @transaction.atomic
@@ -30,6 +32,7 @@ def add_dependent(
             removed.relation = dependent.relation
             removed.end_date = None
             removed.save(update_fields=["relation", "end_date"])
+            announce_changes(user_ids=[policy.user_id], resources=[Resource.INSURANCE])
             return
 
     amount_cents = compute_new_dependent_cents(policy, today)
@@ -56,6 +59,7 @@ def remove_dependent(*, dependent: Dependent) -> None:
         settle_policy(policy=policy)
     check_open(policy)
     policy.dependents.filter(id=dependent.id, end_date=None).update(end_date=policy.paid_through)
+    announce_changes(user_ids=[policy.user_id], resources=[Resource.INSURANCE])
 
 
 def _check_accepts_dependents(policy: Policy) -> None:

@@ -197,6 +197,7 @@ class PolicyAdmin(ServiceAdmin):
     @action(description="Export insured list", url_path="export", icon="download")
     def export_insured_list(self, request: HttpRequest) -> HttpResponse:
         today = timezone.localdate()
+        self.log_change(request, request.user, "Exported the insured list.")
         return build_file_response(
             render_insured_list(day=today),
             file_name=f"insured-{today}.csv",
