@@ -9,8 +9,14 @@ from django.core.exceptions import ImproperlyConfigured
 from config.settings import base
 from config.settings.base import *  # noqa: F403
 from config.settings.database import build_database_settings
+from config.settings.logs import *  # noqa: F403
 
 env = environ.Env()
+
+# env.str refuses a missing variable, but not an empty one.
+for name in ["SECRET_KEY", "ENCRYPTION_KEYS", "GOOGLE_CLIENT_IDS", "REDIS_URL", "CARD_BIN"]:
+    if not env.str(name):
+        raise ImproperlyConfigured(f"{name} must not be empty")
 
 DEBUG = False
 

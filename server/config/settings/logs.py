@@ -1,0 +1,35 @@
+"""Production logs: one JSON object a line on standard error."""
+
+from typing import Any
+
+import structlog
+
+LOGGED_ATTRIBUTES = ["method", "route", "status", "duration_ms"]
+
+LOGGING: dict[str, Any] = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {
+        "json": {
+            "()": structlog.stdlib.ProcessorFormatter,
+            "foreign_pre_chain": [
+                structlog.contextvars.merge_contextvars,
+                structlog.stdlib.add_log_level,
+                structlog.stdlib.add_logger_name,
+                structlog.stdlib.ExtraAdder(allow=LOGGED_ATTRIBUTES),
+                structlog.processors.TimeStamper(fmt="iso"),
+                structlog.processors.format_exc_info,
+            ],
+            "processor": structlog.processors.JSONRenderer(),
+        },
+    },
+    "handlers": {"stream": {"class": "logging.StreamHandler", "formatter": "json"}},
+    "root": {"handlers": ["stream"], "level": "WARNING"},
+    "loggers": {
+        "fernpay": {"level": "INFO"},
+        # Django's warnings about 4xx responses contain the path, which can hold a token.
+        "django": {"handlers": [], "level": "ERROR"},
+    },
+}
+
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
