@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useHome } from '@/api/activity.api';
 import type { Transaction } from '@/api/generated';
+import { AccountNotices } from '@/components/home/AccountNotices';
 import { BalanceCard } from '@/components/home/BalanceCard';
 import { HomeHeader } from '@/components/home/HomeHeader';
+import { QuickActions } from '@/components/home/QuickActions';
 import { TransactionRow } from '@/components/transactions/TransactionRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -28,9 +30,11 @@ export function HomeScreen(): ReactNode {
   return (
     <ScrollScreen header={<HomeHeader />} queries={[home]}>
       <QueryContent query={home} skeleton={SKELETON}>
-        {({ wallet, nextPayday, transactions }) => (
+        {({ wallet, nextPayday, transactions, unsignedContracts }) => (
           <>
             <BalanceCard wallet={wallet} nextPayday={nextPayday} />
+            <QuickActions />
+            <AccountNotices unsignedContracts={unsignedContracts} />
             <RecentActivity transactions={transactions} />
           </>
         )}

@@ -15,6 +15,7 @@ import { Stack } from '@/components/ui/Stack';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { RowGroup } from '@/components/ui/Surface';
 import { Typography } from '@/components/ui/Typography';
+import { ConfirmEmailCard } from '@/components/work/ConfirmEmailCard';
 
 const POLL_INTERVAL_MS = 15_000;
 
@@ -72,6 +73,7 @@ export function AwaitingInvitationScreen(): ReactNode {
             </RowGroup>
           )}
         </QueryContent>
+        <ConfirmEmailCard />
       </Stack>
     </ScrollScreen>
   );

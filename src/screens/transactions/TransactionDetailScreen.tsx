@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useTransaction } from '@/api/activity.api';
 import type { TimelineStep, TransactionDetail } from '@/api/generated';
+import { useSession } from '@/api/session.api';
+import { ShareReceiptButton } from '@/components/transactions/ShareReceiptButton';
 import { TransactionAmount } from '@/components/transactions/TransactionAmount';
 import { STATUS_TONES, TRANSACTION_ICONS } from '@/components/transactions/transactionAppearance';
 import { TransactionFacts } from '@/components/transactions/TransactionFacts';
@@ -40,6 +42,7 @@ export function TransactionDetailScreen({
     <ScrollScreen
       header={query.data ? t(`types.${query.data.type}`) : t('detail.title')}
       queries={[query]}
+      footer={query.data?.withdrawal && <ShareReceiptButton withdrawal={query.data.withdrawal} />}
     >
       <QueryContent query={query} skeleton={SKELETON}>
         {(transaction) => <TransactionContent transaction={transaction} />}
@@ -50,7 +53,9 @@ export function TransactionDetailScreen({
 
 function TransactionContent({ transaction }: { transaction: TransactionDetail }): ReactNode {
   const { t } = useTranslation('activity');
-  const { type, status, statusText, failureReason, timeline, original, refunds } = transaction;
+  const { type, status, statusText, failureReason, timeline, original, refunds, withdrawal } =
+    transaction;
+  const email = useSession().data?.user.supportEmail;
   const relatedTransactions = original ? [original] : refunds;
 
   function getStepCaption({ occurredAt, expectedOn }: TimelineStep): string | undefined {
@@ -69,6 +74,13 @@ function TransactionContent({ transaction }: { transaction: TransactionDetail })
         <StatusChip label={t(`statuses.${status}`)} tone={STATUS_TONES[status]} />
       </Stack>
       {failureReason ? <Notice tone="warning" message={failureReason} /> : null}
+      {withdrawal?.isOverdue && (
+        <Notice
+          tone="warning"
+          title={t('detail.overdueTitle')}
+          message={t('detail.overdueMessage', { email, reference: withdrawal.reference })}
+        />
+      )}
       <Timeline entries={timeline.map((step) => ({ ...step, caption: getStepCaption(step) }))} />
       <TransactionFacts transaction={transaction} />
       {relatedTransactions.length > 0 && (
