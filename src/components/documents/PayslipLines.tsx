@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PayslipDetail, PayslipLineKind } from '@/api/generated';
+import { DetailRow } from '@/components/ui/DetailRow';
+import type { IconName } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/Surface';
+import { Typography } from '@/components/ui/Typography';
+import { formatCents } from '@/utils/money';
+
+const LINE_ICONS: Record<PayslipLineKind, IconName> = {
+  salary: 'briefcase-outline',
+  allowance: 'add-circle-outline',
+  one_off_allowance: 'gift-outline',
+  milestone: 'flag-outline',
+  adjustment: 'swap-vertical-outline',
+  unpaid_leave: 'sunny-outline',
+  revoked_leave: 'arrow-undo-outline',
+  expense: 'receipt-outline',
+  carried_forward: 'arrow-redo-outline',
+};
+
+export function PayslipLines({ payslip }: { payslip: PayslipDetail }): ReactNode {
+  const { t } = useTranslation('documents');
+  return (
+    <RowGroup>
+      {payslip.lines.map(({ kind, description, detail, conversionText, usdCents }, index) => (
+        <ListRow
+          key={index}
+          icon={LINE_ICONS[kind]}
+          iconTone={usdCents < 0 ? 'warning' : undefined}
+          title={description}
+          subtitle={detail}
+          trailing={<Typography variant="bodyStrong">{formatCents(usdCents)}</Typography>}
+        >
+          {conversionText ? (
+            <Typography variant="caption" color="textSecondary">
+              {conversionText}
+            </Typography>
+          ) : null}
+        </ListRow>
+      ))}
+      <DetailRow label={t('payslip.netPay')} value={formatCents(payslip.netCents)} />
+    </RowGroup>
+  );
+}
