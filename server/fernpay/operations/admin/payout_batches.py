@@ -122,9 +122,8 @@ class PayoutBatchAdmin(ServiceAdmin):
             sections.insert(0, Notice("Nobody has downloaded this batch yet.", "warning", link))
         return sections
 
-    def get_actions_detail(self, request: HttpRequest, object_id: Any) -> list[Any]:
-        is_open = self.get_object_or_404(request, object_id).open_count
-        return list(super().get_actions_detail(request, object_id)) if is_open else []
+    def is_action_available(self, request: HttpRequest, batch: Any, name: str) -> bool:
+        return bool(batch.open_count)
 
     @action(description="Export batch", url_path="new", variant=ActionVariant.PRIMARY)
     def export_batch(self, request: HttpRequest) -> HttpResponse:

@@ -1,5 +1,4 @@
 import io
-import uuid
 
 import openpyxl
 import pytest
@@ -7,6 +6,7 @@ from django.contrib.admin.models import LogEntry
 from django.core.files.uploadedfile import SimpleUploadedFile
 from django.urls import reverse
 
+from fernpay.core.tests.consoles import submit_action
 from fernpay.ledger.tests.factories import create_worker
 from fernpay.withdrawals.models import PayoutBatch
 from fernpay.withdrawals.tests.factories import HOLDER, withdraw_funds
@@ -14,7 +14,7 @@ from fernpay.withdrawals.tests.factories import HOLDER, withdraw_funds
 
 def post_action(client, view_name, *args, **values):
     url = reverse(f"operations:withdrawals_payoutbatch_{view_name}", args=args)
-    return client.post(url, {"idempotency_key": uuid.uuid4(), **values}, follow=True)
+    return submit_action(client, url, **values)
 
 
 @pytest.fixture
@@ -69,8 +69,9 @@ def test_completed_file_is_imported(operator_client, batch):
     content = download_file(operator_client, batch).content.replace(b",,,\r\n", b",paid,FPS-1,\r\n")
     file = SimpleUploadedFile("results.csv", content)
 
-    page = post_action(operator_client, "import_results", batch.id, file=file).text
+    response = post_action(operator_client, "import_results", batch.id, file=file)
 
+    page = operator_client.get(response.url).text
     assert "1 paid, 0 failed, 0 still without a result" in page
 
 

@@ -1,18 +1,17 @@
-import uuid
-
 from django.urls import reverse
+
+from fernpay.core.tests.consoles import submit_action
 
 
 def edit_wise_terms(client, currencies):
     values = {
-        "idempotency_key": uuid.uuid4(),
         "fixed_fee_cents": "0.00",
         "fee_percent": "0.45",
         "business_days": 2,
         "currencies": currencies,
     }
     url = reverse("operations:withdrawals_payoutmethod_edit_terms", args=["wise"])
-    return client.post(url, values, follow=True)
+    return submit_action(client, url, **values)
 
 
 def test_edited_terms_reach_the_app(operator_client, api_client):

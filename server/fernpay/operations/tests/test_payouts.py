@@ -1,10 +1,9 @@
-import uuid
-
 import pytest
 from django.db import connection
 from django.test.utils import CaptureQueriesContext
 from django.urls import reverse
 
+from fernpay.core.tests.consoles import submit_action
 from fernpay.ledger.tests.factories import create_worker, get_balances
 from fernpay.withdrawals.models import Withdrawal
 from fernpay.withdrawals.services.destinations import erase_destinations
@@ -16,7 +15,7 @@ def get_url(view_name, *args):
 
 
 def post_action(client, view_name, payout, **values):
-    return client.post(get_url(view_name, payout.id), {"idempotency_key": uuid.uuid4(), **values})
+    return submit_action(client, get_url(view_name, payout.id), **values)
 
 
 @pytest.fixture

@@ -100,20 +100,13 @@ class PayoutAdmin(ServiceAdmin):
     def render_amount(self, payout: Withdrawal) -> SafeString:
         return render_money(payout.target_amount_minor, payout.target_currency)
 
-    def get_actions_detail(self, request: HttpRequest, object_id: Any) -> list[Any]:
-        """Offer only the actions that the payout's state allows."""
-        payout = self.get_object_or_404(request, object_id)
-        can_settle = (
-            payout.state in OPEN_STATES and not manual_settlement.is_in_progress_at_provider(payout)
-        )
-        is_offered = {
-            "export": list_exportable_payouts().filter(id=payout.id).exists(),
-            "paid": can_settle,
-            "failed": can_settle,
-            "returned": payout.state == PayoutState.PAID,
-        }
-        actions = super().get_actions_detail(request, object_id)
-        return [detail_action for detail_action in actions if is_offered[detail_action.path]]
+    def is_action_available(self, request: HttpRequest, payout: Withdrawal, name: str) -> bool:
+        if name == "export_payout":
+            return list_exportable_payouts().filter(id=payout.id).exists()
+        if name == "mark_returned":
+            return payout.state == PayoutState.PAID
+        is_with_provider = manual_settlement.is_in_progress_at_provider(payout)
+        return payout.state in OPEN_STATES and not is_with_provider
 
     @action(description="Export batch", url_path="export", variant=ActionVariant.PRIMARY)
     def export_batch(self, request: HttpRequest) -> HttpResponse:
