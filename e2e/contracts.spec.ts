@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
+import { SERVER_URL } from './support/addresses';
 import {
   confirmIdentity,
   fillField,
@@ -10,7 +11,6 @@ import {
   pressButton,
   signInAsNewWorker,
 } from './support/app';
-import { SERVER_URL } from './support/addresses';
 import { expect, test } from './support/fixtures';
 
 test('a signature records the SHA-256 of the document that was read', async ({ page }) => {

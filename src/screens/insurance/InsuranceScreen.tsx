@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Policy } from '@/api/generated';
 import { useLatestPolicy } from '@/api/insurance.api';
 import { BenefitList } from '@/components/insurance/BenefitList';
 import {
@@ -10,7 +11,6 @@ import {
 } from '@/components/insurance/PolicyActions';
 import { PolicyCard } from '@/components/insurance/PolicyCard';
 import { PolicyDependents } from '@/components/insurance/PolicyDependents';
-import type { Policy } from '@/api/generated';
 import { Notice } from '@/components/ui/Notice';
 import { QueryStatus } from '@/components/ui/QueryContent';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
