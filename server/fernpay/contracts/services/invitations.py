@@ -1,51 +1,40 @@
 """Mail to people who have a contract and no account yet."""
 
-import logging
-from smtplib import SMTPRecipientsRefused
+from uuid import UUID
 
 from django.core.mail import EmailMessage, get_connection
 from django.core.mail.backends.base import BaseEmailBackend
 from django.db import transaction
-from django.db.models import QuerySet
 
 from fernpay.contracts.models import Contract
 from fernpay.core.dates import format_date
 from fernpay.core.mail import build_email
-
-logger = logging.getLogger(__name__)
+from fernpay.notifications.emails import send_message
 
 
 def send_invitations(*, max_count: int | None = None) -> None:
     """Mail the oldest pending invitations. Concurrent callers take different rows."""
-    pending_count = _get_pending_contracts()[:max_count].count()
-    if not pending_count:
+    pending = Contract.objects.filter(is_invitation_pending=True).order_by("created_at")
+    contract_ids = list(pending.values_list("id", flat=True)[:max_count])
+    if not contract_ids:
         return
     with get_connection() as connection:
-        for _ in range(pending_count):
-            _send_next_invitation(connection)
-
-
-def _get_pending_contracts() -> QuerySet[Contract]:
-    return Contract.objects.filter(is_invitation_pending=True).order_by("created_at")
+        for contract_id in contract_ids:
+            _send_invitation(connection, contract_id)
 
 
 @transaction.atomic
-def _send_next_invitation(connection: BaseEmailBackend) -> None:
+def _send_invitation(connection: BaseEmailBackend, contract_id: UUID) -> None:
     # The row lock is held while sending, so that a failure leaves the invitation pending.
     contract = (
-        _get_pending_contracts()
+        Contract.objects.filter(id=contract_id, is_invitation_pending=True)
         .select_related("employer")
         .select_for_update(no_key=True, skip_locked=True, of=["self"])
         .first()
     )
-    if contract is None:
-        return
-    try:
-        connection.send_messages([_build_invitation(contract)])
-    except SMTPRecipientsRefused:
-        logger.warning("The mail server refused the address of contract %s", contract.id)
-    contract.is_invitation_pending = False
-    contract.save(update_fields=["is_invitation_pending"])
+    if contract and send_message(connection, _build_invitation(contract)):
+        contract.is_invitation_pending = False
+        contract.save(update_fields=["is_invitation_pending"])
 
 
 def _build_invitation(contract: Contract) -> EmailMessage:

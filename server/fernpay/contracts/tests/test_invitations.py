@@ -56,10 +56,11 @@ def test_invitation_stays_pending_while_mail_server_is_down(employer):
 
 
 def test_refused_address_does_not_block_queue(employer):
+    refusal = SMTPRecipientsRefused({"mistyped@example.com": (550, b"No such user")})
     invite_worker(employer, "mistyped@example.com")
     invite_worker(employer)
 
-    with patch(SEND_MESSAGES_PATH, side_effect=[SMTPRecipientsRefused({}), 1]):
+    with patch(SEND_MESSAGES_PATH, side_effect=[refusal, 1]):
         send_pending_invitations()
 
     assert not Contract.objects.filter(is_invitation_pending=True).exists()
