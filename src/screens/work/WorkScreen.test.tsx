@@ -13,6 +13,7 @@ import { renderApp } from '@/testing/renderApp';
 
 beforeEach(() => {
   mockEndpoint('get', '/contracts', [buildContract()]);
+  mockEndpoint('get', '/earnings', []);
   mockEndpoint('get', '/insurance/policies', []);
 });
 

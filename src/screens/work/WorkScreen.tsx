@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useContracts } from '@/api/contracts.api';
 import type { Contract } from '@/api/generated';
 import { useLatestPolicy } from '@/api/insurance.api';
+import { DocumentRows } from '@/components/documents/DocumentRows';
 import { InsuranceTile } from '@/components/insurance/InsuranceTile';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
@@ -47,6 +48,7 @@ export function WorkScreen(): ReactNode {
           trailing={hasOffer && <StatusChip tone="warning" label={t('contracts.signChip')} />}
           onPress={() => navigation.navigate('Contracts')}
         />
+        <DocumentRows />
       </RowGroup>
     </ScrollScreen>
   );
