@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { SERVER_URL } from './support/addresses';
 import {
   callApi,
@@ -13,18 +11,13 @@ import {
   selectOption,
   signInAsNewWorker,
 } from './support/app';
-import { expect, OPERATOR_EMAIL, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import {
   confirmWithdrawal,
   enterWithdrawalAmount,
   openReview,
   signInWithWiseDestination,
 } from './support/withdrawals';
-
-async function openPayout(operations: Page, reference: string) {
-  await operations.goto(`/operations/withdrawals/withdrawal/?q=${reference}`);
-  await operations.getByRole('link', { name: reference }).click();
-}
 
 test('Acceptance 2: a $2,000 payroll credit shows as completed, with no fee', async ({ page }) => {
   const worker = await signInAsNewWorker(page);

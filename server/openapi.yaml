@@ -5506,6 +5506,7 @@ components:
           nullable: true
         feeCents:
           type: integer
+          description: Only a withdrawal has a fee, and a failed one has had it refunded.
           readOnly: true
         timeline:
           type: array

@@ -21,5 +21,6 @@ PERIODIC_TASKS = {
     "fernpay.contracts.tasks.end_expired_contracts": crontab(minute=20),
     "fernpay.insurance.tasks.renew_policies": crontab(minute=25),
     "fernpay.privacy.tasks.process_deletion_requests": crontab(minute=30),
+    "fernpay.core.tasks.delete_expired_console_sessions": crontab(hour=3, minute=35),
     "fernpay.ledger.tasks.verify_ledger": crontab(hour=3, minute=40),
 }

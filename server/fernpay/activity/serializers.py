@@ -9,7 +9,7 @@ from fernpay.contracts.models import Contract
 from fernpay.core.currencies import USD
 from fernpay.core.money import to_decimal
 from fernpay.core.serializers import CamelCaseSerializer, OutputSerializer
-from fernpay.ledger.models import Transaction, Wallet
+from fernpay.ledger.models import Transaction, TransactionStatus, Wallet
 from fernpay.ledger.status_text import get_status_text
 from fernpay.withdrawals.serializers import WithdrawalSerializer
 
@@ -88,7 +88,11 @@ class TransactionDetailSerializer(TransactionSerializer):
         ]
 
     def get_fee_cents(self, transaction: Transaction) -> int:
-        return transaction.withdrawal.fee_cents if hasattr(transaction, "withdrawal") else 0
+        """Only a withdrawal has a fee, and a failed one has had it refunded."""
+        has_fee = (
+            hasattr(transaction, "withdrawal") and transaction.status != TransactionStatus.FAILED
+        )
+        return transaction.withdrawal.fee_cents if has_fee else 0
 
     @extend_schema_field(TimelineStepSerializer(many=True))
     def get_timeline(self, transaction: Transaction) -> Any:

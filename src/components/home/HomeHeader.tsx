@@ -1,10 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '@/api/session.api';
+import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { Avatar } from '@/components/ui/Avatar';
 import { TabHeader } from '@/components/ui/ScreenHeader';
 import { Row, Stack } from '@/components/ui/Stack';
+import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { splitWords } from '@/utils/text';
 
@@ -17,10 +20,16 @@ function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
 
 export function HomeHeader(): ReactNode {
   const { t } = useTranslation('activity');
+  const navigation = useNavigation();
   const fullName = useSession().data?.user.fullName ?? '';
   const greeting = (
     <Row fill>
-      <Avatar name={fullName} />
+      <Touchable
+        aria-label={t('home.openSettings')}
+        onPress={() => navigation.navigate('Settings')}
+      >
+        <Avatar name={fullName} />
+      </Touchable>
       <Stack fill gap="none">
         <Typography variant="caption" color="textSecondary" numberOfLines={1}>
           {t(`home.greeting.${getDayPeriod(new Date().getHours())}`)}
@@ -31,5 +40,5 @@ export function HomeHeader(): ReactNode {
       </Stack>
     </Row>
   );
-  return <TabHeader title={greeting} />;
+  return <TabHeader title={greeting} action={<NotificationBell />} />;
 }

@@ -22,7 +22,7 @@ export function TransactionFacts({ transaction }: { transaction: TransactionDeta
   const rate = withdrawal?.rate ?? cardSpend?.rate;
   const facts = [
     [
-      t('detail.youReceive'),
+      t(transaction.status === 'processing' ? 'detail.youReceive' : 'detail.payoutAmount'),
       withdrawal && formatAmount(withdrawal.targetAmount, withdrawal.targetCurrency),
     ],
     [

@@ -39,11 +39,15 @@ export function ListRow({
     <Row style={styles.row}>
       {icon ? <IconCircle name={icon} tone={iconTone} /> : leading}
       <Stack fill gap="none">
-        <Typography variant="bodyStrong" numberOfLines={2}>
+        <Typography variant="bodyStrong" numberOfLines={getMaxLineCount(title)}>
           {title}
         </Typography>
         {subtitle ? (
-          <Typography variant="caption" color="textSecondary" numberOfLines={3}>
+          <Typography
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={getMaxLineCount(subtitle)}
+          >
             {subtitle}
           </Typography>
         ) : null}
@@ -58,6 +62,11 @@ export function ListRow({
     </Row>
   );
   return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
+}
+
+/** A single word, such as an email address, is truncated, since it would wrap in the middle. */
+function getMaxLineCount(text: string): number {
+  return text.includes(' ') ? 4 : 1;
 }
 
 const styles = StyleSheet.create({

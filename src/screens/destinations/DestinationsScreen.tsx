@@ -12,6 +12,7 @@ import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Row, Stack } from '@/components/ui/Stack';
 import { RowGroup } from '@/components/ui/Surface';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
+import { AutoWithdrawLink } from '@/components/withdrawals/AutoWithdrawLink';
 import { DestinationRow, VerificationChip } from '@/components/withdrawals/DestinationRow';
 import { NoDestinations } from '@/components/withdrawals/NoDestinations';
 import { getDestinationName } from '@/components/withdrawals/payoutTerms';
@@ -46,6 +47,7 @@ export function DestinationsScreen(): ReactNode {
                 label={t('destinations.add')}
                 onPress={addDestination}
               />
+              <AutoWithdrawLink />
             </>
           )
         }

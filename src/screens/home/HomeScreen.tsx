@@ -8,6 +8,7 @@ import { AccountNotices } from '@/components/home/AccountNotices';
 import { BalanceCard } from '@/components/home/BalanceCard';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { QuickActions } from '@/components/home/QuickActions';
+import { PushPrompt } from '@/components/notifications/PushPrompt';
 import { TransactionRow } from '@/components/transactions/TransactionRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -36,6 +37,7 @@ export function HomeScreen(): ReactNode {
             <QuickActions />
             <AccountNotices unsignedContracts={unsignedContracts} />
             <RecentActivity transactions={transactions} />
+            <PushPrompt />
           </>
         )}
       </QueryContent>

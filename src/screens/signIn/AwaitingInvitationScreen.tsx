@@ -65,11 +65,11 @@ export function AwaitingInvitationScreen(): ReactNode {
         <QueryContent query={session} skeleton={<SkeletonRows rowCount={1} />}>
           {({ user }) => (
             <RowGroup>
-              <ListRow
-                leading={<Avatar name={user.fullName} />}
-                title={user.email}
-                subtitle={user.fullName}
-              />
+              <ListRow leading={<Avatar name={user.fullName} />} title={user.fullName}>
+                <Typography selectable variant="caption" color="textSecondary">
+                  {user.email}
+                </Typography>
+              </ListRow>
             </RowGroup>
           )}
         </QueryContent>

@@ -12,6 +12,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { AutoWithdrawLink } from '@/components/withdrawals/AutoWithdrawLink';
 import { DestinationComparison } from '@/components/withdrawals/DestinationComparison';
 import { NoDestinations } from '@/components/withdrawals/NoDestinations';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -77,6 +78,7 @@ function DestinationChoice({ destinations }: { destinations: Destination[] }): R
         label={t('destinations.add')}
         onPress={addDestination}
       />
+      <AutoWithdrawLink />
     </>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Withdrawal } from '@/api/generated';
+import { PushPrompt } from '@/components/notifications/PushPrompt';
 import { Button } from '@/components/ui/Button';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { ResultView } from '@/components/ui/ResultView';
@@ -46,6 +47,7 @@ export function WithdrawResultScreen({
           />
           <DetailRow label={t('result.reference')} value={withdrawal.reference} />
         </RowGroup>
+        <PushPrompt />
       </ResultView>
     </ScrollScreen>
   );

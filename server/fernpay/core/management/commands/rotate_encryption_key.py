@@ -5,6 +5,7 @@ from django.core.management.base import BaseCommand
 from django.db import transaction
 from django.db.models import Model
 
+from fernpay.core.consoles.authenticators import reencrypt_authenticators
 from fernpay.core.encryption import EncryptedJSONField
 
 
@@ -19,6 +20,7 @@ class Command(BaseCommand):
             if field_names:
                 row_count = reencrypt_rows(model, field_names)
                 self.stdout.write(f"{model._meta.label}: {row_count} rows encrypted again")
+        self.stdout.write(f"Console authenticators: {reencrypt_authenticators()} encrypted again")
 
 
 def reencrypt_rows(model: type[Model], field_names: list[str]) -> int:
