@@ -1,3 +1,7 @@
 import type { ScreenCaptureService } from '@/services/screenCapture';
 
-export const browserScreenCaptureService: ScreenCaptureService = {};
+/** A browser cannot block screenshots. */
+export const browserScreenCaptureService: ScreenCaptureService = {
+  preventCapture: () => Promise.resolve(),
+  allowCapture: () => Promise.resolve(),
+};

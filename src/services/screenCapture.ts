@@ -1,1 +1,5 @@
-export type ScreenCaptureService = object;
+export interface ScreenCaptureService {
+  /** Blocks screenshots and recordings of the whole app until `allowCapture` is called. */
+  preventCapture: () => Promise<void>;
+  allowCapture: () => Promise<void>;
+}

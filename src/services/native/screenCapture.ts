@@ -1,3 +1,8 @@
+import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+
 import type { ScreenCaptureService } from '@/services/screenCapture';
 
-export const nativeScreenCaptureService: ScreenCaptureService = {};
+export const nativeScreenCaptureService: ScreenCaptureService = {
+  preventCapture: preventScreenCaptureAsync,
+  allowCapture: allowScreenCaptureAsync,
+};

@@ -1,5 +1,8 @@
 import type { ScreenCaptureService } from '@/services/screenCapture';
 
 export function createFakeScreenCaptureService(): ScreenCaptureService {
-  return {};
+  return {
+    preventCapture: jest.fn().mockResolvedValue(undefined),
+    allowCapture: jest.fn().mockResolvedValue(undefined),
+  };
 }

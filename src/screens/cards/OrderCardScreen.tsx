@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useOrderCard } from '@/api/cards.api';
+import { useSession } from '@/api/session.api';
+import { CardAddressForm } from '@/components/cards/CardAddressForm';
+import { CardResult } from '@/components/cards/CardResult';
+import { createEmptyAddress } from '@/components/forms/AddressFields';
+import { QueryStatus } from '@/components/ui/QueryContent';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
+
+export function OrderCardScreen(): ReactNode {
+  const { t } = useTranslation('cards');
+  const session = useSession();
+  const orderCard = useOrderCard();
+  const user = session.data?.user;
+
+  if (orderCard.isSuccess) {
+    return <CardResult title={t('order.doneTitle')} message={t('order.doneMessage')} />;
+  }
+  if (!user) {
+    return (
+      <ScrollScreen header={t('order.title')}>
+        <QueryStatus query={session} />
+      </ScrollScreen>
+    );
+  }
+  return (
+    <CardAddressForm
+      title={t('order.title')}
+      message={t('order.message', { name: user.fullName })}
+      submitLabel={t('order.submit')}
+      initialAddress={createEmptyAddress(user.country)}
+      onSubmit={orderCard.mutateAsync}
+    />
+  );
+}
