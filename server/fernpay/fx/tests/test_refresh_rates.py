@@ -1,14 +1,14 @@
 from contextlib import suppress
 from datetime import timedelta
 from decimal import Decimal
-from http import HTTPStatus
-from threading import Thread
 
 import pytest
 import requests
 from django.utils import timezone
 
-from dev.wise_rates import API_TOKEN, FakeWiseRatesServer
+from dev.providers.server import FakeResponse, serve_provider
+from dev.providers.wise import API_TOKEN
+from dev.providers.wise_rates import GET_RATES, FakeWiseRates
 from fernpay.fx.tasks import refresh_rates
 from fernpay.fx.tests.factories import get_stored_rates, set_rates
 from fernpay.notifications.models import OperatorAlert
@@ -18,11 +18,10 @@ pytestmark = pytest.mark.django_db
 
 @pytest.fixture
 def wise(settings):
-    with FakeWiseRatesServer() as server:
-        Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
-        settings.WISE_API_URL, settings.WISE_API_TOKEN = server.api_url, API_TOKEN
-        yield server
-        server.shutdown()
+    provider = FakeWiseRates()
+    with serve_provider(provider) as url:
+        settings.WISE_API_URL, settings.WISE_API_TOKEN = url, API_TOKEN
+        yield provider
 
 
 @pytest.fixture
@@ -70,7 +69,7 @@ def test_refresh_loads_nothing_without_a_token(wise, settings):
 
 @pytest.mark.parametrize("status", [401, 429, 500])
 def test_refresh_fails_on_an_error_response(wise, status):
-    wise.error_status = HTTPStatus(status)
+    wise.refuse_next(GET_RATES, FakeResponse(status))
 
     with pytest.raises(requests.HTTPError, match=str(status)):
         refresh_rates()
@@ -96,7 +95,7 @@ def test_operator_is_alerted_again_when_the_next_rate_ages(store_aged_rate):
 
 def test_operator_is_alerted_while_wise_is_down(wise, store_aged_rate):
     store_aged_rate(19)
-    wise.error_status = HTTPStatus.SERVICE_UNAVAILABLE
+    wise.refuse_next(GET_RATES, FakeResponse(503))
 
     with suppress(requests.HTTPError):
         refresh_rates()

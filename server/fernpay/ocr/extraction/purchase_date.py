@@ -19,7 +19,7 @@ from fernpay.ocr.text import compile_keywords, fold_text, load_keyword_file
 
 # The engine may drop the space between a date and the time after it.
 END = r"(?:(?=\d\d:\d\d)|(?![\d:]))"
-YEAR = rf"(?P<year>20\d\d|\d\d){END}"
+YEAR = rf"(?P<year>20\d\d|\d\d(?![.,]\d)){END}"
 NUMERIC_DATE = re.compile(
     r"(?<!\d)(?<!\d[./-])(20\d\d|\d\d?) ?([./-]) ?(\d\d?) ?\2 ?"
     rf"(20\d\d(?=\d[a-z])|(?:20\d\d|\d\d?){END})(?![/-]\d+[/-])"

@@ -43,3 +43,7 @@ def test_future_reading_is_excluded():
 
 def test_return_deadline_is_not_the_purchase_date():
     assert read_lines("Return before 30/04/2027", "31/03/2027").date.value == date(2027, 3, 31)
+
+
+def test_item_named_like_a_month_is_not_a_date():
+    assert read_lines("2 Mayo 15.00").date.value is None

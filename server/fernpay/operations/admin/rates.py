@@ -167,15 +167,10 @@ class HeldRateAdmin(BaseRateAdmin):
     def get_sections(self, request: HttpRequest, row: HeldRate) -> list[Section]:
         return [FactList("Units per US dollar", self._list_facts(row))]
 
-    def has_confirm_permission(self, request: HttpRequest, object_id: str) -> bool:
-        return bool(self.get_object_or_404(request, object_id).rate > 0)
+    def is_action_available(self, request: HttpRequest, row: HeldRate, name: str) -> bool:
+        return name != "confirm_rate" or row.rate > 0
 
-    @action(
-        description="Confirm rate",
-        url_path="confirm",
-        permissions=["confirm"],
-        variant=ActionVariant.PRIMARY,
-    )
+    @action(description="Confirm rate", url_path="confirm", variant=ActionVariant.PRIMARY)
     def confirm_rate(self, request: HttpRequest, object_id: str) -> HttpResponse:
         row = self.get_object_or_404(request, object_id)
 

@@ -1,4 +1,3 @@
-import uuid
 from datetime import timedelta
 from decimal import Decimal
 
@@ -8,11 +7,17 @@ from django.urls import reverse
 from django.utils import timezone
 from pytest_django.asserts import assertContains, assertNotContains
 
+from fernpay.core.tests.consoles import submit_action
 from fernpay.fx.models import FxRate, HeldRate
 from fernpay.fx.services import find_rate
 from fernpay.fx.tests.factories import receive_rates, set_rates
 
 RATES_URL = "/operations/fx/fxrate/"
+
+
+def import_euro_rate(client):
+    file = SimpleUploadedFile("rates.csv", b"currency,rate\nEUR,0.92\n")
+    submit_action(client, reverse("operations:fx_fxrate_import_rates"), file=file)
 
 
 def hold_rate(rate):
@@ -26,12 +31,7 @@ def get_held_rate_url(held_rate, page):
 
 
 def test_import_stores_the_uploaded_rates(operator_client):
-    file = SimpleUploadedFile("rates.csv", b"currency,rate\nEUR,0.92\n")
-
-    operator_client.post(
-        reverse("operations:fx_fxrate_import_rates"),
-        {"file": file, "idempotency_key": uuid.uuid4()},
-    )
+    import_euro_rate(operator_client)
 
     assert find_rate("EUR") == Decimal("0.92")
 
@@ -69,17 +69,12 @@ def test_rate_of_zero_offers_no_confirmation(operator_client):
 def test_discard_keeps_the_previous_rate(operator_client):
     url = get_held_rate_url(hold_rate("1500"), "discard_rate")
 
-    operator_client.post(url, {"idempotency_key": uuid.uuid4()})
+    submit_action(operator_client, url)
 
     assert (find_rate("NGN"), HeldRate.objects.count()) == (1000, 0)
 
 
 def test_employer_admin_cannot_import_rates(console_client):
-    file = SimpleUploadedFile("rates.csv", b"currency,rate\nEUR,0.92\n")
-
-    console_client.post(
-        reverse("operations:fx_fxrate_import_rates"),
-        {"file": file, "idempotency_key": uuid.uuid4()},
-    )
+    import_euro_rate(console_client)
 
     assert find_rate("EUR") is None
