@@ -9,11 +9,14 @@ def build_database_settings(url: str, *, pool_size: int) -> dict[str, Any]:
     daphne runs each request in its own thread, so only the pool limits the connection count.
     """
     database: dict[str, Any] = environ.Env.db_url_config(url)
+    database["ENGINE"] = "fernpay.core.postgresql"
     database["CONN_MAX_AGE"] = 0
-    database["CONN_HEALTH_CHECKS"] = True
     database["OPTIONS"] = {
+        "connect_timeout": 10,
         **database.get("OPTIONS", {}),
-        "pool": {"min_size": 2, "max_size": pool_size, "timeout": 30},
-        "options": "-c lock_timeout=60s",
+        # Celery opens a new pool for each task, which rarely needs a second connection.
+        "pool": {"min_size": 1, "max_size": pool_size, "timeout": 30},
+        # The second timeout releases the locks of a machine that vanished without disconnecting.
+        "options": "-c lock_timeout=60s -c idle_in_transaction_session_timeout=5min",
     }
     return database
