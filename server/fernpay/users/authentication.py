@@ -1,11 +1,13 @@
 from typing import Any, cast
 
+from django.conf import settings
 from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
 from rest_framework.authentication import TokenAuthentication
 from rest_framework.exceptions import AuthenticationFailed
 from rest_framework.request import Request
-from rest_framework_simplejwt.exceptions import TokenError
-from rest_framework_simplejwt.tokens import AccessToken
+from rest_framework_simplejwt.backends import TokenBackend
+from rest_framework_simplejwt.exceptions import TokenBackendError
+from rest_framework_simplejwt.settings import api_settings
 
 from fernpay.users.models import DeviceSession, User
 from fernpay.users.sessions import SESSION_ID_CLAIM, get_active_sessions, record_session_use
@@ -30,11 +32,15 @@ class SessionTokenScheme(SimpleJWTScheme):
 
 def find_session(session_token: str) -> DeviceSession | None:
     """Return the session of `session_token`, or None if it is invalid, expired or revoked."""
-    try:
-        session_id = AccessToken(cast(Any, session_token))[SESSION_ID_CLAIM]
-    except TokenError:
-        return None
-    return get_active_sessions().select_related("user").filter(id=session_id).first()
+    # simplejwt's own settings hold one key, so rotating SECRET_KEY would sign every worker out.
+    for signing_key in [settings.SECRET_KEY, *settings.SECRET_KEY_FALLBACKS]:
+        backend = TokenBackend(api_settings.ALGORITHM, signing_key)
+        try:
+            session_id = backend.decode(cast(Any, session_token))[SESSION_ID_CLAIM]
+        except TokenBackendError:
+            continue
+        return get_active_sessions().select_related("user").filter(id=session_id).first()
+    return None
 
 
 def get_session(request: Request) -> DeviceSession:

@@ -34,3 +34,16 @@ def test_session_in_use_expires_after_90_days(api_client, time_machine):
         status_codes.append(api_client.get("/me").status_code)
 
     assert status_codes == [200, 200, 200, 401]
+
+
+def test_session_survives_rotation_of_secret_key(api_client, settings):
+    settings.SECRET_KEY_FALLBACKS = [settings.SECRET_KEY]
+    settings.SECRET_KEY = "new-key" * 8
+
+    assert api_client.get("/me").status_code == 200
+
+
+def test_session_ends_when_its_secret_key_is_removed(api_client, settings):
+    settings.SECRET_KEY = "new-key" * 8
+
+    assert api_client.get("/me").status_code == 401
