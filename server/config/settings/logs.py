@@ -4,6 +4,8 @@ from typing import Any
 
 import structlog
 
+from fernpay.core.log_processors import add_task_name, format_exception, redact_library_message
+
 LOGGED_ATTRIBUTES = ["method", "route", "status", "duration_ms"]
 
 LOGGING: dict[str, Any] = {
@@ -18,7 +20,9 @@ LOGGING: dict[str, Any] = {
                 structlog.stdlib.add_logger_name,
                 structlog.stdlib.ExtraAdder(allow=LOGGED_ATTRIBUTES),
                 structlog.processors.TimeStamper(fmt="iso"),
-                structlog.processors.format_exc_info,
+                add_task_name,
+                redact_library_message,
+                structlog.processors.ExceptionRenderer(format_exception),
             ],
             "processor": structlog.processors.JSONRenderer(),
         },
@@ -29,6 +33,8 @@ LOGGING: dict[str, Any] = {
         "fernpay": {"level": "INFO"},
         # Django's warnings about 4xx responses contain the path, which can hold a token.
         "django": {"handlers": [], "level": "ERROR"},
+        # So does daphne's warning about a request that outlives its connection.
+        "daphne": {"level": "ERROR"},
     },
 }
 
