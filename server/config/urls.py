@@ -26,3 +26,8 @@ urlpatterns = [
     path("console/", include("fernpay.console.urls")),
     path("operations/", include("fernpay.operations.urls")),
 ]
+
+handler400 = "fernpay.core.error_views.handle_bad_request"
+handler403 = "fernpay.core.error_views.handle_permission_denied"
+handler404 = "fernpay.core.error_views.handle_not_found"
+handler500 = "fernpay.core.error_views.handle_server_error"

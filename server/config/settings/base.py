@@ -94,12 +94,16 @@ USE_I18N = False
 TIME_ZONE = "UTC"
 USE_TZ = True
 
-# Throttles count in the database, so that no request depends on Redis.
+# Throttles count in the database or in memory, so that no request depends on Redis.
 CACHES = {
     "default": {
         "BACKEND": "django.core.cache.backends.db.DatabaseCache",
         "LOCATION": "cache",
         "OPTIONS": {"MAX_ENTRIES": 100_000},
+    },
+    "process": {
+        "BACKEND": "django.core.cache.backends.locmem.LocMemCache",
+        "OPTIONS": {"MAX_ENTRIES": 10_000},
     },
 }
 
@@ -113,7 +117,11 @@ CELERY_TASK_REJECT_ON_WORKER_LOST = True
 CELERY_TASK_IGNORE_RESULT = True
 # A request does not wait for an unavailable broker: periodic tasks pick up the pending rows.
 CELERY_TASK_PUBLISH_RETRY = False
-CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {"socket_connect_timeout": 1, "max_retries": 0}
+CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {
+    "socket_connect_timeout": 1,
+    "socket_timeout": 3,
+    "max_retries": 0,
+}
 # A worker waits for the broker however long an outage lasts.
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 

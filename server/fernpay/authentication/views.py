@@ -16,6 +16,7 @@ from fernpay.authentication.serializers import (
 from fernpay.authentication.services import sign_in, sign_out
 from fernpay.contracts.selectors import is_awaiting_invitation
 from fernpay.core.serializers import validate_input
+from fernpay.core.throttling import SessionRateThrottle
 from fernpay.users.authentication import get_session, get_user
 from fernpay.users.step_up import create_step_up_token
 
@@ -32,7 +33,7 @@ class SessionView(APIView):
         return [] if self.request.method == "POST" else super().get_permissions()
 
     def get_throttles(self) -> Any:
-        return super().get_throttles() if self.request.method == "POST" else []
+        return super().get_throttles() if self.request.method == "POST" else [SessionRateThrottle()]
 
     @extend_schema(
         operation_id="createSession",

@@ -10,7 +10,7 @@ from rest_framework.response import Response
 from rest_framework.settings import api_settings
 from rest_framework.views import exception_handler
 
-from fernpay.core.errors import DomainError
+from fernpay.core.errors import DomainError, build_error_body
 
 CODE_AND_REASON_BY_STATUS = {
     401: ("invalid_session", "Your session has ended. Please sign in again."),
@@ -33,12 +33,6 @@ def handle_exception(error: Exception, context: dict[str, Any]) -> Response | No
 def build_error_response(error: DomainError) -> Response:
     field_errors = {camelize(error.field, False): [error.reason]} if error.field else {}
     return Response(build_error_body(error.code, error.reason, field_errors), status=error.status)
-
-
-def build_error_body(
-    code: str, reason: str, field_errors: dict[str, list[str]] | None = None
-) -> dict[str, Any]:
-    return {"code": code, "reason": reason, "fieldErrors": field_errors or {}}
 
 
 def _describe_api_exception(error: exceptions.APIException) -> dict[str, Any]:

@@ -1,4 +1,5 @@
 from http import HTTPStatus
+from typing import Any
 
 
 class DomainError(Exception):
@@ -21,3 +22,9 @@ class DomainError(Exception):
         self.reason = reason
         self.field = field
         self.status = status
+
+
+def build_error_body(
+    code: str, reason: str, field_errors: dict[str, list[str]] | None = None
+) -> dict[str, Any]:
+    return {"code": code, "reason": reason, "fieldErrors": field_errors or {}}

@@ -9,7 +9,7 @@ from django.template.defaultfilters import filesizeformat
 from rest_framework.exceptions import ParseError
 from rest_framework.parsers import JSONParser
 
-from fernpay.core.error_responses import build_error_body
+from fernpay.core.errors import build_error_body
 
 MAX_BODY_BYTES = 64 * 1024
 # Above the limit of every single upload, whose own check names the file in its refusal.
@@ -22,6 +22,12 @@ class BodySizeLimitMiddleware:
         self.get_response = get_response
 
     def __call__(self, request: HttpRequest) -> HttpResponseBase:
+        # DRF would treat a chunked body as empty, and apply the defaults of its fields.
+        if "HTTP_TRANSFER_ENCODING" in request.META:
+            return JsonResponse(
+                build_error_body("length_required", "Send a Content-Length header."),
+                status=HTTPStatus.LENGTH_REQUIRED,
+            )
         is_multipart = request.content_type == "multipart/form-data"
         max_bytes = MAX_MULTIPART_BODY_BYTES if is_multipart else MAX_BODY_BYTES
         if int(request.META.get("CONTENT_LENGTH") or 0) > max_bytes:

@@ -15,3 +15,9 @@ def test_deeply_nested_json_gets_400(api_client, depth):
 
     assert response.status_code == 400
     assert response.json()["reason"] == "JSON may be nested at most 8 levels deep."
+
+
+def test_chunked_body_gets_411(api_client):
+    response = api_client.patch("/me", {}, headers={"Transfer-Encoding": "chunked"})
+
+    assert (response.status_code, response.json()["code"]) == (411, "length_required")
