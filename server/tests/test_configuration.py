@@ -1,9 +1,14 @@
+import os
+import runpy
 import secrets
 import subprocess
 import sys
+from unittest.mock import patch
 
 import pytest
+from celery import Celery
 from cryptography.fernet import Fernet
+from django.core.exceptions import ImproperlyConfigured
 from django.core.management import call_command
 from django.utils.module_loading import import_string
 
@@ -22,28 +27,72 @@ PRODUCTION_VARIABLES = {
     "SUPPORT_EMAIL": "support@fernpay.example",
     "GOOGLE_CLIENT_IDS": "ios-client,android-client",
     "CARD_BIN": "499999",
+    "S3_BUCKET": "unused",
 }
 
 
-def run_deployment_check(variables):
-    command = [sys.executable, "manage.py", "check", "--deploy", "--fail-level=WARNING"]
-    return subprocess.run(command, cwd=BASE_DIR, env=variables, capture_output=True, text=True)
+def load_production_settings(**variables):
+    with patch.dict(os.environ, PRODUCTION_VARIABLES | variables, clear=True):
+        return runpy.run_module("config.settings.production")
 
 
 def test_production_settings_pass_deployment_check():
-    result = run_deployment_check(PRODUCTION_VARIABLES)
+    command = [sys.executable, "manage.py", "check", "--deploy", "--fail-level=WARNING"]
+
+    result = subprocess.run(
+        command, cwd=BASE_DIR, env=PRODUCTION_VARIABLES, capture_output=True, text=True
+    )
 
     assert result.returncode == 0, result.stderr
 
 
 @pytest.mark.parametrize(
     ("name", "value"),
-    [("SECRET_KEY", ""), ("ENCRYPTION_KEYS", ""), ("PUBLIC_URL", "http://api.fernpay.example")],
+    [
+        ("SECRET_KEY", ""),
+        ("SECRET_KEY", "short"),
+        ("ENCRYPTION_KEYS", ""),
+        ("ENCRYPTION_KEYS", "not-a-key"),
+        ("PUBLIC_URL", "http://api.fernpay.example"),
+        ("GOOGLE_CLIENT_IDS", ","),
+        ("CARD_BIN", "4999"),
+        ("S3_BUCKET", ""),
+    ],
 )
 def test_production_refuses_unsafe_variable(name, value):
-    result = run_deployment_check(PRODUCTION_VARIABLES | {name: value})
+    with pytest.raises(ImproperlyConfigured, match=f"^{name} "):
+        load_production_settings(**{name: value})
 
-    assert f"ImproperlyConfigured: {name}" in result.stderr
+
+def test_list_variable_may_have_spaces():
+    settings = load_production_settings(GOOGLE_CLIENT_IDS="ios-client, android-client")
+
+    assert settings["GOOGLE_CLIENT_IDS"] == ["ios-client", "android-client"]
+
+
+def test_blank_optional_variable_has_its_default():
+    settings = load_production_settings(PAYPAL_API_URL="")
+
+    assert settings["PAYPAL_API_URL"] == "https://api-m.paypal.com"
+
+
+@pytest.mark.parametrize(
+    ("task_name", "expected_queue"),
+    [
+        ("fernpay.payroll.tasks.process_payroll_run", "payroll"),
+        ("fernpay.auto_withdrawals.tasks.run_auto_withdrawal", "auto_withdrawals"),
+        ("fernpay.notifications.tasks.send_pushes", "notifications"),
+        ("fernpay.withdrawals.tasks.submit_payout", "payouts"),
+        ("fernpay.fx.tasks.refresh_rates", "default"),
+    ],
+)
+def test_task_is_routed_to_its_queue(task_name, expected_queue):
+    app = Celery(set_as_current=False, fixups=[])
+    app.config_from_object("config.settings.queues", namespace="CELERY")
+
+    route = app.amqp.router.route({}, import_string(task_name).name)
+
+    assert route["queue"].name == expected_queue
 
 
 @pytest.mark.parametrize("task_name", PERIODIC_TASKS)

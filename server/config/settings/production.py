@@ -1,32 +1,40 @@
 """Production settings, read from the environment. .env.example lists the variables."""
 
+import re
 from datetime import timedelta
+from pathlib import Path
 from urllib.parse import urlsplit
 
 import environ
+from cryptography.fernet import Fernet
 from django.core.exceptions import ImproperlyConfigured
 
 from config.settings import base
 from config.settings.base import *  # noqa: F403
 from config.settings.database import build_database_settings
 from config.settings.logs import *  # noqa: F403
+from config.settings.queues import *  # noqa: F403
+from config.settings.variables import read_list, read_variable
 
-env = environ.Env()
-
-# env.str refuses a missing variable, but not an empty one.
-for name in ["SECRET_KEY", "ENCRYPTION_KEYS", "GOOGLE_CLIENT_IDS", "REDIS_URL", "CARD_BIN"]:
-    if not env.str(name):
-        raise ImproperlyConfigured(f"{name} must not be empty")
+MIN_SECRET_KEY_LENGTH = 50
 
 DEBUG = False
 
-SECRET_KEY = env.str("SECRET_KEY")
-SECRET_KEY_FALLBACKS = env.list("SECRET_KEY_FALLBACKS", default=[])
-ENCRYPTION_KEYS = env.list("ENCRYPTION_KEYS")
+SECRET_KEY = read_variable("SECRET_KEY")
+if len(SECRET_KEY) < MIN_SECRET_KEY_LENGTH:
+    raise ImproperlyConfigured(f"SECRET_KEY must have at least {MIN_SECRET_KEY_LENGTH} characters")
+SECRET_KEY_FALLBACKS = read_list("SECRET_KEY_FALLBACKS", default="")
 
-PUBLIC_URL = env.str("PUBLIC_URL").rstrip("/")
-if urlsplit(PUBLIC_URL).scheme != "https":
-    raise ImproperlyConfigured(f"PUBLIC_URL must start with https://, got {PUBLIC_URL!r}")
+ENCRYPTION_KEYS = read_list("ENCRYPTION_KEYS")
+for encryption_key in ENCRYPTION_KEYS:
+    try:
+        Fernet(encryption_key)
+    except ValueError as error:
+        raise ImproperlyConfigured(f"ENCRYPTION_KEYS has an invalid item: {error}") from None
+
+PUBLIC_URL = read_variable("PUBLIC_URL").rstrip("/")
+if not re.fullmatch(r"https://[^/]+", PUBLIC_URL):
+    raise ImproperlyConfigured(f"PUBLIC_URL must be https:// and a host, got {PUBLIC_URL!r}")
 ALLOWED_HOSTS = [urlsplit(PUBLIC_URL).hostname]
 
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
@@ -39,11 +47,12 @@ CSRF_COOKIE_SECURE = True
 
 DATABASES = {
     "default": build_database_settings(
-        env.str("DATABASE_URL"), pool_size=env.int("DATABASE_POOL_SIZE", default=16)
+        read_variable("DATABASE_URL"),
+        pool_size=int(read_variable("DATABASE_POOL_SIZE", default="16")),
     ),
 }
 
-REDIS_URL = env.str("REDIS_URL")
+REDIS_URL = read_variable("REDIS_URL")
 CELERY_BROKER_URL = REDIS_URL
 CHANNEL_LAYERS = {
     "default": {
@@ -52,36 +61,40 @@ CHANNEL_LAYERS = {
     },
 }
 
-AWS_STORAGE_BUCKET_NAME = env.str("S3_BUCKET", default="")
-AWS_S3_ENDPOINT_URL = env.str("S3_ENDPOINT_URL", default=None)
+AWS_STORAGE_BUCKET_NAME = read_variable("S3_BUCKET", default="")
+AWS_S3_ENDPOINT_URL = read_variable("S3_ENDPOINT_URL", default="") or None
 AWS_S3_FILE_OVERWRITE = False
 STORAGES = {
-    "default": {
-        "BACKEND": "storages.backends.s3.S3Storage"
-        if AWS_STORAGE_BUCKET_NAME
-        else "django.core.files.storage.FileSystemStorage"
-    },
+    "default": {"BACKEND": "storages.backends.s3.S3Storage"},
     "staticfiles": {"BACKEND": "whitenoise.storage.CompressedManifestStaticFilesStorage"},
 }
+# A directory is never the default, because many platforms discard local files at each release.
+if not AWS_STORAGE_BUCKET_NAME:
+    MEDIA_ROOT = Path(read_variable("MEDIA_ROOT", default=""))
+    if not MEDIA_ROOT.is_absolute():
+        raise ImproperlyConfigured("S3_BUCKET must be set, or else MEDIA_ROOT to an absolute path")
+    STORAGES["default"] = {"BACKEND": "django.core.files.storage.FileSystemStorage"}
 
-vars().update(env.email_url("EMAIL_URL"))
-DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
-OPERATOR_EMAIL = env.str("OPERATOR_EMAIL")
-SUPPORT_EMAIL = env.str("SUPPORT_EMAIL")
+vars().update(environ.Env.email_url_config(read_variable("EMAIL_URL")))
+DEFAULT_FROM_EMAIL = read_variable("DEFAULT_FROM_EMAIL")
+OPERATOR_EMAIL = read_variable("OPERATOR_EMAIL")
+SUPPORT_EMAIL = read_variable("SUPPORT_EMAIL")
 
-GOOGLE_CLIENT_IDS = env.list("GOOGLE_CLIENT_IDS")
+GOOGLE_CLIENT_IDS = read_list("GOOGLE_CLIENT_IDS")
 
-FX_RATE_MAX_AGE = timedelta(hours=env.int("FX_RATE_MAX_AGE_HOURS", default=24))
+FX_RATE_MAX_AGE = timedelta(hours=int(read_variable("FX_RATE_MAX_AGE_HOURS", default="24")))
 
-CARD_BIN = env.str("CARD_BIN")
-CARD_NETWORK_SECRETS = env.list("CARD_NETWORK_SECRETS", default=[])
+CARD_BIN = read_variable("CARD_BIN")
+if not re.fullmatch(r"[0-9]{6}|[0-9]{8}", CARD_BIN):
+    raise ImproperlyConfigured(f"CARD_BIN must have 6 or 8 digits, got {CARD_BIN!r}")
+CARD_NETWORK_SECRETS = read_list("CARD_NETWORK_SECRETS", default="")
 
-EXPO_ACCESS_TOKEN = env.str("EXPO_ACCESS_TOKEN", default="")
+EXPO_ACCESS_TOKEN = read_variable("EXPO_ACCESS_TOKEN", default="")
 
-PAYOUT_PROVIDERS = env.dict("PAYOUT_PROVIDERS", default={})
-PAYPAL_API_URL = env.str("PAYPAL_API_URL", default=base.PAYPAL_API_URL)
-PAYPAL_CLIENT_ID = env.str("PAYPAL_CLIENT_ID", default="")
-PAYPAL_CLIENT_SECRET = env.str("PAYPAL_CLIENT_SECRET", default="")
-WISE_API_URL = env.str("WISE_API_URL", default=base.WISE_API_URL)
-WISE_API_TOKEN = env.str("WISE_API_TOKEN", default="")
-WISE_PROFILE_ID = env.str("WISE_PROFILE_ID", default="")
+PAYOUT_PROVIDERS = dict(item.split("=") for item in read_list("PAYOUT_PROVIDERS", default=""))
+PAYPAL_API_URL = read_variable("PAYPAL_API_URL", default=base.PAYPAL_API_URL)
+PAYPAL_CLIENT_ID = read_variable("PAYPAL_CLIENT_ID", default="")
+PAYPAL_CLIENT_SECRET = read_variable("PAYPAL_CLIENT_SECRET", default="")
+WISE_API_URL = read_variable("WISE_API_URL", default=base.WISE_API_URL)
+WISE_API_TOKEN = read_variable("WISE_API_TOKEN", default="")
+WISE_PROFILE_ID = read_variable("WISE_PROFILE_ID", default="")
