@@ -8,13 +8,24 @@ const PHONE_VIEWPORTS = [
   { width: 320, height: 568 },
   { width: 390, height: 844 },
 ];
-const LAYOUT_DELAY_MS = 150;
+const LAYOUT_FRAME_COUNT = 6;
+
+/** Counts frames and not time, so that a busy machine waits longer. */
+async function waitForLayout(page: Page) {
+  for (let frameIndex = 0; frameIndex < LAYOUT_FRAME_COUNT; frameIndex++) {
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+}
 
 async function captureThemes(page: Page, fileStem: string, fullPage = false) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(LAYOUT_DELAY_MS);
-    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileStem}-${colorScheme}.png`, fullPage });
+    await waitForLayout(page);
+    await page.screenshot({
+      path: `${OUTPUT_DIRECTORY}/${fileStem}-${colorScheme}.png`,
+      fullPage,
+      animations: 'disabled',
+    });
   }
 }
 

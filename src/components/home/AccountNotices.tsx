@@ -45,6 +45,14 @@ export function AccountNotices({ unsignedContracts }: Pick<Home, 'unsignedContra
           onPress={() => navigation.navigate('ContractDetail', { contractId: id })}
         />
       ))}
+      {user?.deletionStatus === 'requested' && (
+        <ActionNotice
+          icon="trash-outline"
+          title={t('home.deletionRequested')}
+          subtitle={t('home.deletionRequestedHint')}
+          onPress={() => navigation.navigate('DeleteData')}
+        />
+      )}
       <ConfirmEmailCard />
     </>
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,6 +6,7 @@ import { useSession, useSignOut } from '@/api/session.api';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { IconCircle } from '@/components/ui/IconCircle';
+import { LinkButton } from '@/components/ui/LinkButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -21,6 +23,7 @@ const POLL_INTERVAL_MS = 15_000;
 
 export function AwaitingInvitationScreen(): ReactNode {
   const { t } = useTranslation(['signIn', 'common']);
+  const navigation = useNavigation();
   const session = useSession({ refetchInterval: POLL_INTERVAL_MS });
   const signOut = useSignOut();
   const [checkStatus, setCheckStatus] = useState<'idle' | 'checking' | 'checked'>('idle');
@@ -74,6 +77,11 @@ export function AwaitingInvitationScreen(): ReactNode {
           )}
         </QueryContent>
         <ConfirmEmailCard />
+        <LinkButton
+          color="danger"
+          label={t('awaiting.deleteData')}
+          onPress={() => navigation.navigate('DeleteData')}
+        />
       </Stack>
     </ScrollScreen>
   );

@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +10,7 @@ import { TransactionAmount } from '@/components/transactions/TransactionAmount';
 import { STATUS_TONES, TRANSACTION_ICONS } from '@/components/transactions/transactionAppearance';
 import { TransactionFacts } from '@/components/transactions/TransactionFacts';
 import { TransactionRow } from '@/components/transactions/TransactionRow';
+import { Button } from '@/components/ui/Button';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -37,12 +38,22 @@ export function TransactionDetailScreen({
   route,
 }: StaticScreenProps<{ transactionId: string }>): ReactNode {
   const { t } = useTranslation('activity');
+  const navigation = useNavigation();
   const query = useTransaction(route.params.transactionId);
+  const { withdrawal, payslipId } = query.data ?? {};
+  const payslipButton = payslipId && (
+    <Button
+      variant="secondary"
+      icon="document-text-outline"
+      label={t('detail.viewPayslip')}
+      onPress={() => navigation.navigate('Payslip', { payslipId })}
+    />
+  );
   return (
     <ScrollScreen
       header={query.data ? t(`types.${query.data.type}`) : t('detail.title')}
       queries={[query]}
-      footer={query.data?.withdrawal && <ShareReceiptButton withdrawal={query.data.withdrawal} />}
+      footer={withdrawal ? <ShareReceiptButton withdrawal={withdrawal} /> : payslipButton}
     >
       <QueryContent query={query} skeleton={SKELETON}>
         {(transaction) => <TransactionContent transaction={transaction} />}
