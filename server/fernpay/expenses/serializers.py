@@ -1,4 +1,5 @@
 from datetime import date
+from pathlib import PurePath
 from typing import Any
 
 from rest_framework import serializers
@@ -52,7 +53,10 @@ class ExpenseSerializer(OutputSerializer[Expense]):
         return str(to_decimal(expense.amount_minor, expense.currency))
 
     def get_receipt_uri(self, expense: Expense) -> str | None:
-        return f"/expenses/{expense.id}/receipt" if expense.receipt else None
+        if not expense.receipt.name:
+            return None
+        # The query changes with the file, so that an image cache never shows a replaced receipt.
+        return f"/expenses/{expense.id}/receipt?version={PurePath(expense.receipt.name).stem}"
 
     def get_expected_pay_date(self, expense: Expense) -> date | None:
         return get_expected_pay_date(expense)
