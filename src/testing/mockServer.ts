@@ -4,8 +4,11 @@ import { setupServer } from 'msw/node';
 import type { ErrorBody } from '@/api/generated';
 
 import { activityDefaults } from './fixtures/activity';
+import { buildContract } from './fixtures/contracts';
+import { expenseDefaults } from './fixtures/expenses';
 import { notificationDefaults } from './fixtures/notifications';
 import { referenceDefaults } from './fixtures/reference';
+import { timeOffDefaults } from './fixtures/timeOff';
 
 export const API_URL = 'https://api.fernpay.test';
 
@@ -14,11 +17,18 @@ type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 export interface RecordedRequest {
   url: URL;
   headers: Headers;
-  /** Parsed JSON, or the text of any other body. */
+  /** Parsed JSON, the text of each part of a form, or the text of any other body. */
   body: unknown;
 }
 
-const defaultBodies = { ...activityDefaults, ...notificationDefaults, ...referenceDefaults };
+const defaultBodies = {
+  ...activityDefaults,
+  ...expenseDefaults,
+  ...notificationDefaults,
+  ...referenceDefaults,
+  ...timeOffDefaults,
+  '/contracts': [buildContract()],
+};
 
 export const mockServer = setupServer(
   ...Object.entries(defaultBodies).map(([path, body]) =>
@@ -30,6 +40,16 @@ beforeAll(() => mockServer.listen({ onUnhandledRequest: 'error' }));
 beforeEach(() => mockServer.resetHandlers());
 afterAll(() => mockServer.close());
 
+async function readBody(request: Request): Promise<unknown> {
+  const contentType = request.headers.get('Content-Type');
+  const text = await request.text();
+  if (contentType?.startsWith('multipart/form-data')) {
+    const parts = text.matchAll(/; name="(.+?)".*?\r\n\r\n(.*?)\r\n--/gs);
+    return Object.fromEntries([...parts].map(([, name, value]) => [name, value]));
+  }
+  return text && contentType === 'application/json' ? JSON.parse(text) : text;
+}
+
 /** Answers `path` with `responseBody`. Returns a list that fills with the requests. */
 export function mockEndpoint<Body extends JsonBodyType>(
   method: Method,
@@ -40,12 +60,10 @@ export function mockEndpoint<Body extends JsonBodyType>(
   const requests: RecordedRequest[] = [];
   mockServer.use(
     http[method](API_URL + path, async ({ request }) => {
-      const text = await request.text();
-      const isJson = text && request.headers.get('Content-Type') === 'application/json';
       requests.push({
         url: new URL(request.url),
         headers: request.headers,
-        body: isJson ? JSON.parse(text) : text,
+        body: await readBody(request),
       });
       return HttpResponse.json(responseBody, { status });
     }),

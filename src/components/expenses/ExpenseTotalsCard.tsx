@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Row, Stack } from '@/components/ui/Stack';
+import { Surface } from '@/components/ui/Surface';
+import { Typography } from '@/components/ui/Typography';
+import type { ExpenseTotals } from '@/screens/expenses/expenseList';
+import type { ColorName } from '@/theme/colors';
+import { useColors } from '@/theme/useColors';
+import { formatShortDate } from '@/utils/dates';
+import { formatCents } from '@/utils/money';
+
+export function ExpenseTotalsCard({
+  submittedCents,
+  approvedCents,
+  expectedPayDate,
+}: ExpenseTotals): ReactNode {
+  const { t } = useTranslation('expenses');
+  const colors = useColors();
+  const approvedLabel = expectedPayDate
+    ? t('list.comingOn', { date: formatShortDate(expectedPayDate) })
+    : t('list.toBePaid');
+  return (
+    <Surface>
+      <Row align="stretch">
+        <Total label={t('list.inReview')} amountCents={submittedCents} color="text" />
+        <View style={{ width: 1, backgroundColor: colors.border }} />
+        <Total label={approvedLabel} amountCents={approvedCents} color="success" />
+      </Row>
+    </Surface>
+  );
+}
+
+interface TotalProps {
+  label: string;
+  amountCents: number;
+  color: ColorName;
+}
+
+function Total({ label, amountCents, color }: TotalProps): ReactNode {
+  const amount = formatCents(amountCents);
+  return (
+    <Stack
+      accessible
+      role="group"
+      aria-label={`${label}: ${amount}`}
+      fill
+      gap="none"
+      justify="space-between"
+    >
+      <Typography variant="caption" color="textSecondary">
+        {label}
+      </Typography>
+      <Typography variant="amount" color={color} numberOfLines={1} adjustsFontSizeToFit>
+        {amount}
+      </Typography>
+    </Stack>
+  );
+}
