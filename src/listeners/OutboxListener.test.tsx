@@ -21,8 +21,6 @@ import { OUTBOX_RETRY_INTERVAL_MS } from './OutboxListener';
 
 const ATTEMPTS_PER_DELIVERY = 4;
 
-afterEach(() => jest.useRealTimers());
-
 async function storeItems(...items: ExpenseItem[]) {
   await Promise.all(items.map(saveOutboxItem));
   unloadOutbox();
@@ -125,11 +123,12 @@ describe('an item with an unknown outcome', () => {
   });
 
   it('is sent again after the retry interval', async () => {
-    jest.useFakeTimers({ advanceTimers: true });
+    const intervals = jest.spyOn(globalThis, 'setInterval').mock.calls;
     await renderAfterOutage();
     mockAcceptance();
 
-    await act(() => jest.advanceTimersByTimeAsync(OUTBOX_RETRY_INTERVAL_MS));
+    const [onInterval] = intervals.find(([, delay]) => delay === OUTBOX_RETRY_INTERVAL_MS)!;
+    await act(async () => onInterval());
 
     await waitUntilOutboxIsEmpty();
   });

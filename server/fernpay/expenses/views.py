@@ -10,13 +10,14 @@ from django.shortcuts import get_object_or_404
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.generics import ListAPIView
-from rest_framework.parsers import JSONParser, MultiPartParser
+from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from fernpay.core.downloads import build_file_response
 from fernpay.core.idempotency import IDEMPOTENCY_KEY_PARAMETER, respond_once
+from fernpay.core.limits import DepthLimitedJSONParser
 from fernpay.core.pagination import NewestFirstPagination
 from fernpay.core.serializers import validate_input
 from fernpay.expenses.models import Expense, ExpenseStatus
@@ -38,7 +39,7 @@ from fernpay.expenses.services.submission import (
 from fernpay.users.authentication import get_user
 
 # orval generates a request of the first content type.
-PARSER_CLASSES = [MultiPartParser, JSONParser]
+PARSER_CLASSES = [MultiPartParser, DepthLimitedJSONParser]
 
 
 @extend_schema_view(get=extend_schema(operation_id="listExpenses"))

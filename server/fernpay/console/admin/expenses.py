@@ -4,7 +4,6 @@ from typing import Any
 from django.contrib import admin
 from django.db.models import OuterRef, QuerySet, Subquery
 from django.http import HttpRequest, HttpResponse
-from django.urls import URLPattern, path
 from django.utils.html import format_html_join
 
 from fernpay.console.admin.review_queue import ReviewQueueAdmin, list_review_facts
@@ -42,6 +41,7 @@ class ExpenseAdmin(ReviewQueueAdmin):
     list_display = ["worker", "purchase", "date", "amount", "usd_amount", "state", "warnings"]
     search_fields = ["contract__full_name__unaccent", "merchant__unaccent"]
     search_help_text = "Search by worker or merchant"
+    extra_routes = {"serve_receipt": "<str:object_id>/receipt/"}
 
     amount = build_money_column("Amount", "amount_minor", currency_path="currency")
     usd_amount = build_money_column("In USD", "usd_cents")
@@ -81,11 +81,6 @@ class ExpenseAdmin(ReviewQueueAdmin):
         )
         return expenses.exclude(status=ExpenseStatus.DRAFT)
 
-    def get_urls(self) -> list[URLPattern]:
-        view = self.admin_site.admin_view(self.serve_receipt)
-        receipt_url = path("<uuid:object_id>/receipt/", view, name="expenses_expense_receipt")
-        return [receipt_url, *super().get_urls()]
-
     def serve_receipt(self, request: HttpRequest, object_id: str) -> HttpResponse:
         return build_receipt_response(self.get_object_or_404(request, object_id))
 
@@ -104,7 +99,7 @@ class ExpenseAdmin(ReviewQueueAdmin):
             ("Status", self.state(expense)),
             *list_review_facts(expense),
         ]
-        receipt_url = self.get_page_url("receipt", expense.id) if expense.receipt else ""
+        receipt_url = self.get_page_url("serve_receipt", expense.id) if expense.receipt else ""
         sections = [FactList("Claim", facts), ReceiptImage(receipt_url)]
         if expense.duplicate_of_id:
             text = "Possible duplicate: an earlier expense has the same date, amount and currency."

@@ -34,18 +34,18 @@ def test_search_ignores_accents(console_client, expense):
 
 
 def test_review_page_shows_the_receipt(console_client, expense):
-    assert f'src="{get_url(expense, "receipt")}"' in console_client.get(get_url(expense)).text
+    assert f'src="{get_url(expense, "serve_receipt")}"' in console_client.get(get_url(expense)).text
 
 
 def test_receipt_is_served_to_the_employer(console_client, expense):
-    assert console_client.get(get_url(expense, "receipt"))["Content-Type"] == "image/jpeg"
+    assert console_client.get(get_url(expense, "serve_receipt"))["Content-Type"] == "image/jpeg"
 
 
 def test_receipt_is_not_served_without_sign_in(client, expense):
-    assert client.get(get_url(expense, "receipt")).status_code == 302
+    assert client.get(get_url(expense, "serve_receipt")).status_code == 302
 
 
-@pytest.mark.parametrize("view_name", ["change", "receipt"])
+@pytest.mark.parametrize("view_name", ["change", "serve_receipt"])
 def test_expense_of_another_employer_is_not_found(console_client, view_name):
     expense = ExpenseFactory(receipt=build_receipt_upload())
 

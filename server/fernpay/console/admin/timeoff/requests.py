@@ -99,12 +99,12 @@ class TimeOffRequestAdmin(ReviewQueueAdmin):
         context = {"title": "Who is away", **build_month_context(request)}
         return self.render_page(request, "console/timeoff/month.html", context)
 
-    def has_revoke_permission(self, request: HttpRequest, object_id: str) -> bool:
-        """Show the action for approved leave. A POST reaches the service, which gives a reason."""
-        status = self.get_object_or_404(request, object_id).status
-        return request.method == "POST" or bool(status == TimeOffStatus.APPROVED)
+    def is_action_available(
+        self, request: HttpRequest, time_off: TimeOffRequest, name: str
+    ) -> bool:
+        return time_off.status == TimeOffStatus.APPROVED
 
-    @action(description="Revoke", url_path="revoke", icon="undo", permissions=["revoke"])
+    @action(description="Revoke", url_path="revoke", icon="undo")
     def revoke(self, request: HttpRequest, object_id: str) -> HttpResponse:
         time_off = self.get_object_or_404(request, object_id)
         worker_name = time_off.contract.full_name
