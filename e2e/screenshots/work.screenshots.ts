@@ -27,6 +27,25 @@ test('work tab, contracts and pay details', async ({ page }) => {
   }
 });
 
+test('contract with long names and a nine-digit amount', async ({ page }) => {
+  await signInAsSeededWorker(page);
+  const contract = (await callApi(page, 'GET', '/contracts')).at(-1);
+  const pay = { payCurrency: 'IDR', monthlySalary: '987654071.00', totalMonthly: '987654321.00' };
+  const longContract = {
+    ...contract,
+    role: 'Principal site reliability engineer, APAC',
+    employerName: 'Featherstonehaugh International Holdings',
+    payCurrency: pay.payCurrency,
+    employment: { ...contract.employment, ...pay },
+  };
+  await page.route(`${SERVER_URL}/contracts`, (route) => route.fulfill({ json: [longContract] }));
+  await page.goto('/work');
+  await getText(page, longContract.role).waitFor();
+  await captureScreen(page, 'work/tab-long');
+  await pressButton(page, /Pay details$/);
+  await captureScreen(page, 'work/pay-long');
+});
+
 test('signing', async ({ page }) => {
   const { email, fullName } = await signInAsNewWorker(page);
   const offer = await postDevTool(page, 'contracts/offer', { email });

@@ -15,6 +15,8 @@ beforeEach(() => {
   mockEndpoint('get', '/contracts', [buildContract()]);
   mockEndpoint('get', '/earnings', []);
   mockEndpoint('get', '/insurance/policies', []);
+  mockEndpoint('get', '/timeoff', { results: [], next: null });
+  mockEndpoint('get', '/timeoff/balances', []);
 });
 
 it('counts active contracts and offers', async () => {

@@ -7,6 +7,7 @@ import type { Contract } from '@/api/generated';
 import { useLatestPolicy } from '@/api/insurance.api';
 import { DocumentRows } from '@/components/documents/DocumentRows';
 import { InsuranceTile } from '@/components/insurance/InsuranceTile';
+import { TimeOffTile } from '@/components/timeOff/TimeOffTile';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -26,6 +27,8 @@ export function WorkScreen(): ReactNode {
   const navigation = useNavigation();
   const contracts = useContracts();
   const policy = useLatestPolicy();
+  // The list is latest first, and the latest contract may not have begun.
+  const activeContract = contracts.data?.findLast(({ status }) => status === 'active');
   const hasOffer = contracts.data?.some(({ status }) => status === 'pending_signature');
   return (
     <ScrollScreen
@@ -36,6 +39,7 @@ export function WorkScreen(): ReactNode {
         {(data) => <CurrentContracts contracts={data} />}
       </QueryContent>
       <Row align="stretch">
+        <TimeOffTile contractId={activeContract?.id} />
         <InsuranceTile />
       </Row>
       <SectionHeader title={t('documents.title')} />
