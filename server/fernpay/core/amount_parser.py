@@ -67,7 +67,7 @@ def _is_ambiguous(number: str, digits: int, group_separator: str | None) -> bool
         return False
     separator = match[1]
     if digits == 3:
-        return separator == "," and group_separator != "."
+        return separator == (group_separator or ",")
     return separator != group_separator
 
 

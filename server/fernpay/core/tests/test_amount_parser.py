@@ -67,6 +67,11 @@ def test_parse_amount_resolves_ambiguity_with_group_separator():
     assert parse_amount("3,000", currency="USD", group_separator=",") == 300_000
 
 
+def test_parse_amount_rejects_three_decimals_after_group_separator():
+    with raises_domain_error("ambiguous_amount"):
+        parse_amount("1.234", currency="KWD", group_separator=".")
+
+
 @given(st.integers(0, 10**12), st.sampled_from(list(get_currencies())))
 def test_parse_amount_inverts_format_money(amount_minor, currency):
     assert parse_amount(format_money(amount_minor, currency), currency=currency) == amount_minor
