@@ -104,11 +104,8 @@ class CardOrderAdmin(ServiceAdmin):
             return render_link("Mark delivered", self.get_page_url("deliver", card.id))
         return None
 
-    def get_actions_detail(self, request: HttpRequest, object_id: str) -> list[Any]:
-        state = self.get_object_or_404(request, object_id).state
-        next_path = {CardState.ORDERED: "ship", CardState.SHIPPED: "deliver"}.get(state)
-        actions = super().get_actions_detail(request, object_id)
-        return [detail_action for detail_action in actions if detail_action.path == next_path]
+    def is_action_available(self, request: HttpRequest, card: Card, name: str) -> bool:
+        return card.state == (CardState.ORDERED if name == "ship" else CardState.SHIPPED)
 
     @action(description="Mark shipped", url_path="ship", variant=ActionVariant.PRIMARY)
     def ship(self, request: HttpRequest, object_id: str) -> HttpResponse:

@@ -68,10 +68,10 @@ class DeletionRequestAdmin(ServiceAdmin):
             sections.append(describe_open_items(deletion.user))
         return sections
 
-    def get_actions_detail(self, request: HttpRequest, object_id: str) -> list[Any]:
-        if self.get_object_or_404(request, object_id).status != RequestStatus.REQUESTED:
-            return []
-        return list(super().get_actions_detail(request, object_id))
+    def is_action_available(
+        self, request: HttpRequest, deletion: DeletionRequest, name: str
+    ) -> bool:
+        return deletion.status == RequestStatus.REQUESTED
 
     @action(description="Cancel request", url_path="cancel")
     def cancel(self, request: HttpRequest, object_id: str) -> HttpResponse:

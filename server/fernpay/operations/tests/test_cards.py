@@ -1,5 +1,3 @@
-import uuid
-
 import pytest
 from django.urls import reverse
 
@@ -7,6 +5,7 @@ from fernpay.cards.models import CardState
 from fernpay.cards.services.delivery import mark_card_shipped
 from fernpay.cards.services.issuing import order_physical_card
 from fernpay.cards.tests.factories import ADDRESS, create_cardholder
+from fernpay.core.tests.consoles import submit_action
 
 
 def get_url(view_name, *args):
@@ -41,9 +40,7 @@ def test_order_page_escapes_address(operator_client):
 
 
 def test_ship_action_stores_tracking_number(operator_client, card):
-    form = {"idempotency_key": uuid.uuid4(), "tracking_number": "DHL 4410"}
-
-    operator_client.post(get_url("ship", card.id), form)
+    submit_action(operator_client, get_url("ship", card.id), tracking_number="DHL 4410")
 
     card.refresh_from_db()
     assert (card.state, card.tracking_number) == (CardState.SHIPPED, "DHL 4410")
@@ -52,14 +49,14 @@ def test_ship_action_stores_tracking_number(operator_client, card):
 def test_deliver_action_makes_card_inactive(operator_client, card):
     mark_card_shipped(card=card)
 
-    operator_client.post(get_url("deliver", card.id), {"idempotency_key": uuid.uuid4()})
+    submit_action(operator_client, get_url("deliver", card.id))
 
     card.refresh_from_db()
     assert card.state == CardState.INACTIVE
 
 
 def test_employer_admin_cannot_ship_card(console_client, card):
-    console_client.post(get_url("ship", card.id), {"idempotency_key": uuid.uuid4()})
+    submit_action(console_client, get_url("ship", card.id))
 
     card.refresh_from_db()
     assert card.state == CardState.ORDERED

@@ -1,8 +1,7 @@
-import uuid
-
 import pytest
 from django.urls import reverse
 
+from fernpay.core.tests.consoles import submit_action
 from fernpay.ledger.tests.factories import credit_wallet
 from fernpay.privacy.services.deletion import request_deletion
 from fernpay.privacy.tests.deletions import delete_worker
@@ -34,7 +33,7 @@ def test_detail_shows_money_that_arrived(operator_client, worker, deletion):
 
 
 def test_cancel_action_keeps_account(operator_client, worker, deletion):
-    operator_client.post(get_url("cancel", deletion.id), {"idempotency_key": uuid.uuid4()})
+    submit_action(operator_client, get_url("cancel", deletion.id))
 
     worker.refresh_from_db()
     assert worker.deletion_status == "none"
