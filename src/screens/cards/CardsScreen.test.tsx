@@ -12,9 +12,11 @@ import { renderApp, setOnline } from '@/testing/renderApp';
 const DETAILS: CardDetails = { number: '4999990012344821', expiry: '01/30', securityCode: '907' };
 const FORMATTED_NUMBER = '4999 9900 1234 4821';
 
-function renderCards(cards = [buildVirtualCard()]) {
+async function renderCards(cards = [buildVirtualCard()]) {
   mockCards(cards);
-  return renderApp({ link: 'cards' });
+  const services = await renderApp({ link: 'cards' });
+  await screen.findByText('No payments yet');
+  return services;
 }
 
 async function swipeToPhysicalCard() {
@@ -135,7 +137,6 @@ describe('freeze', () => {
 
   it('is disabled offline', async () => {
     await renderCards();
-    await screen.findByText('No payments yet');
 
     setOnline(false);
 
@@ -206,7 +207,9 @@ describe('physical card', () => {
 });
 
 it('explains an empty list', async () => {
-  await renderCards([]);
+  mockCards([]);
+
+  await renderApp({ link: 'cards' });
 
   expect(await screen.findByText('No card yet')).toBeVisible();
 });

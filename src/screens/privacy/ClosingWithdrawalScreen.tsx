@@ -14,6 +14,7 @@ import { SelectField } from '@/components/ui/SelectField';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { RowGroup } from '@/components/ui/Surface';
 import { Typography } from '@/components/ui/Typography';
+import { getDestinationName } from '@/components/withdrawals/payoutTerms';
 import { showToast } from '@/store/toast.store';
 import { formatWeekdayDate } from '@/utils/dates';
 import { formatAmount, formatCents, formatRate } from '@/utils/money';
@@ -71,9 +72,9 @@ export function ClosingWithdrawalScreen(): ReactNode {
       <Typography color="textSecondary">{t('closing.message')}</Typography>
       <SelectField
         label={t('closing.destination')}
-        options={destinations.map(({ id, label, summary }) => ({
-          value: id,
-          label: `${label} · ${summary}`,
+        options={destinations.map((destination) => ({
+          value: destination.id,
+          label: `${getDestinationName(destination)} · ${destination.summary}`,
         }))}
         value={destinationId}
         onChange={setSelectedId}
