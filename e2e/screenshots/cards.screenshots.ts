@@ -1,3 +1,4 @@
+import { SERVER_URL } from '../support/addresses';
 import {
   callApi,
   confirmIdentity,
@@ -10,7 +11,6 @@ import {
   signInAsNewWorker,
   signInAsSeededWorker,
 } from '../support/app';
-import { SERVER_URL } from '../support/addresses';
 import {
   markCardOrder,
   showPhysicalCard,

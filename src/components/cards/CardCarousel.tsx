@@ -1,6 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  type NativeScrollEvent,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import type { CardKind } from '@/api/generated';
 import { Touchable } from '@/components/ui/Touchable';
@@ -20,14 +27,22 @@ interface CardCarouselProps {
 /** One tile per kind of card. A swipe, or a tap on the edge of the other tile, selects it. */
 export function CardCarousel({ selectedKind, onSelect, renderTile }: CardCarouselProps): ReactNode {
   const { t } = useTranslation('cards');
+  const isFocused = useIsFocused();
   const scrollView = useRef<ScrollView>(null);
   const windowWidth = useWindowDimensions().width;
   const width = windowWidth - spacing.lg - sizes.touchTarget;
   const minHeight = Math.min(width / ASPECT_RATIO, MAX_TILE_HEIGHT);
   const maxOffset = 2 * (width + spacing.lg) + spacing.md - windowWidth;
 
-  function scrollToKind(kind: CardKind): void {
-    scrollView.current?.scrollTo({ x: kind === 'virtual' ? 0 : maxOffset });
+  function scrollToKind(kind: CardKind, { animated }: { animated: boolean }): void {
+    scrollView.current?.scrollTo({ x: kind === 'virtual' ? 0 : maxOffset, animated });
+  }
+
+  function selectNearestTile({ nativeEvent }: { nativeEvent: NativeScrollEvent }): void {
+    // A screen that is covered by another has no layout, and reports an offset of 0.
+    if (isFocused) {
+      onSelect(nativeEvent.contentOffset.x > maxOffset / 2 ? 'physical' : 'virtual');
+    }
   }
 
   return (
@@ -36,24 +51,23 @@ export function CardCarousel({ selectedKind, onSelect, renderTile }: CardCarouse
       horizontal
       aria-label={t('carousel.label')}
       showsHorizontalScrollIndicator={false}
+      pagingEnabled
       decelerationRate="fast"
       snapToInterval={maxOffset}
       scrollEventThrottle={32}
-      onScroll={({ nativeEvent }) =>
-        onSelect(nativeEvent.contentOffset.x > maxOffset / 2 ? 'physical' : 'virtual')
-      }
+      onScroll={selectNearestTile}
+      onContentSizeChange={() => scrollToKind(selectedKind, { animated: false })}
       style={styles.carousel}
-      contentContainerStyle={styles.content}
     >
       {KINDS.map((kind) => (
-        <View key={kind} style={{ width, minHeight }}>
+        <View key={kind} style={[styles.tile, styles[kind], { width, minHeight }]}>
           <View aria-hidden={kind !== selectedKind} style={styles.tile}>
             {renderTile(kind)}
           </View>
           {kind !== selectedKind && (
             <Touchable
               aria-label={t(`carousel.${kind}`)}
-              onPress={() => scrollToKind(kind)}
+              onPress={() => scrollToKind(kind, { animated: true })}
               style={StyleSheet.absoluteFill}
             />
           )}
@@ -65,6 +79,7 @@ export function CardCarousel({ selectedKind, onSelect, renderTile }: CardCarouse
 
 const styles = StyleSheet.create({
   carousel: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  virtual: { marginLeft: spacing.lg },
+  physical: { marginLeft: spacing.md, marginRight: spacing.lg },
   tile: { flexGrow: 1 },
 });

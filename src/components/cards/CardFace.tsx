@@ -8,12 +8,11 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import type { Card, CardDetails } from '@/api/generated';
 import { FernMark, FernWatermark } from '@/components/ui/FernMark';
 import { Row, Stack } from '@/components/ui/Stack';
-import { StatusChip } from '@/components/ui/StatusChip';
 import { Typography } from '@/components/ui/Typography';
 import { cardColors } from '@/theme/cardColors';
 import { radii, spacing, TRANSITION_MS } from '@/theme/metrics';
 
-import { formatCardNumber, getCardColors, isActivated, STATE_APPEARANCES } from './cardAppearance';
+import { formatCardNumber, getCardColors, isActivated, STATE_ICONS } from './cardAppearance';
 
 const DIAGONAL_FILL = {
   start: { x: 0, y: 0 },
@@ -29,7 +28,7 @@ interface CardFaceProps {
 
 export function CardFace({ card, details }: CardFaceProps): ReactNode {
   const { t } = useTranslation(['cards', 'common']);
-  const { tone, icon } = STATE_APPEARANCES[card.state];
+  const icon = STATE_ICONS[card.state];
   const colors = getCardColors(card);
   const primaryText = { color: colors.text };
   const secondaryText = { color: colors.textSecondary };
@@ -54,7 +53,15 @@ export function CardFace({ card, details }: CardFaceProps): ReactNode {
             {t('common:appName')}
           </Typography>
         </Row>
-        <StatusChip label={t(`states.${card.state}`)} tone={tone} />
+        <View style={[styles.state, { backgroundColor: colors.textSecondary }]}>
+          <Typography
+            variant="chip"
+            maxFontSizeMultiplier={1.3}
+            style={{ color: colors.gradient[1] }}
+          >
+            {t(`states.${card.state}`)}
+          </Typography>
+        </View>
       </Row>
       <Stack gap="sm">
         <Typography
@@ -66,7 +73,7 @@ export function CardFace({ card, details }: CardFaceProps): ReactNode {
           {formatCardNumber(details?.number ?? card.last4)}
         </Typography>
         {details && (
-          <Row wrap gap="none" style={styles.details}>
+          <Row wrap>
             <Typography variant="captionStrong" style={primaryText}>
               {t('face.expiry', { expiry: details.expiry })}
             </Typography>
@@ -116,6 +123,6 @@ const styles = StyleSheet.create({
   },
   watermark: { position: 'absolute', right: -30, top: 24, opacity: 0.12 },
   number: { letterSpacing: 1.2 },
-  details: { columnGap: spacing.md },
+  state: { paddingHorizontal: spacing.sm, paddingVertical: 2, borderRadius: radii.pill },
   kind: { flexShrink: 0 },
 });

@@ -67,7 +67,7 @@ function ReplacementSheet({ card, onClose }: { card: Card; onClose: () => void }
   return (
     <ConfirmationSheet
       isVisible
-      isDestructive
+      isDestructive={card.kind === 'virtual'}
       title={t(`replacement.${card.kind}.question`)}
       message={t(`replacement.${card.kind}.consequence`)}
       confirmLabel={t(`replacement.${card.kind}.confirm`)}

@@ -1,15 +1,13 @@
 import type { Card, CardState } from '@/api/generated';
 import type { IconName } from '@/components/ui/Icon';
 import { type CardColors, cardColors } from '@/theme/cardColors';
-import type { Tone } from '@/theme/colors';
 
-export const STATE_APPEARANCES: Record<CardState, { tone: Tone; icon?: IconName }> = {
-  ordered: { tone: 'neutral', icon: 'hourglass-outline' },
-  shipped: { tone: 'info', icon: 'airplane-outline' },
-  inactive: { tone: 'warning', icon: 'lock-closed-outline' },
-  active: { tone: 'success' },
-  frozen: { tone: 'info', icon: 'snow' },
-  cancelled: { tone: 'danger', icon: 'close-circle-outline' },
+/** An active card shows the logo instead. */
+export const STATE_ICONS: Partial<Record<CardState, IconName>> = {
+  ordered: 'hourglass-outline',
+  shipped: 'airplane-outline',
+  inactive: 'lock-closed-outline',
+  frozen: 'snow',
 };
 
 export function isActivated(card: Card): boolean {
