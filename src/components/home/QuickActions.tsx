@@ -15,6 +15,16 @@ export function QuickActions(): ReactNode {
         label={t('home.withdraw')}
         onPress={() => navigation.navigate('Withdraw')}
       />
+      <ActionTile
+        icon="scan-outline"
+        label={t('home.addExpense')}
+        onPress={() => navigation.navigate('ExpenseForm')}
+      />
+      <ActionTile
+        icon="sunny-outline"
+        label={t('home.requestTimeOff')}
+        onPress={() => navigation.navigate('TimeOffForm')}
+      />
     </Row>
   );
 }
