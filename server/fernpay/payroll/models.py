@@ -129,6 +129,11 @@ class Payslip(BaseModel):
     )
 
     class Meta:
+        indexes = [
+            models.Index(
+                fields=["contract"], condition=Q(net_cents__lt=0), name="payslip_negative"
+            ),
+        ]
         constraints = [
             ExclusionConstraint(
                 name="payslip_no_overlap",

@@ -330,6 +330,14 @@ class Migration(migrations.Migration):
                 name="run_one_paying",
             ),
         ),
+        migrations.AddIndex(
+            model_name="payslip",
+            index=models.Index(
+                condition=models.Q(("net_cents__lt", 0)),
+                fields=["contract"],
+                name="payslip_negative",
+            ),
+        ),
         migrations.AddConstraint(
             model_name="payslip",
             constraint=django.contrib.postgres.constraints.ExclusionConstraint(
