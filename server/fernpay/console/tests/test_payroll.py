@@ -1,6 +1,5 @@
 import csv
 import io
-import uuid
 from datetime import UTC, date, datetime
 from decimal import Decimal
 
@@ -12,6 +11,7 @@ from pytest_django.asserts import assertContains, assertNotContains
 
 from fernpay.contracts.models import PayFrequency
 from fernpay.contracts.tests.factories import ContractFactory
+from fernpay.core.tests.consoles import submit_action
 from fernpay.ledger.tests.factories import get_balances
 from fernpay.payroll.models import PayrollRun, RunKind
 from fernpay.payroll.services.one_off_payments import add_adjustment, add_milestone
@@ -40,10 +40,6 @@ def get_url(view_name, run=None):
     return reverse(f"console:payroll_payrollrun_{view_name}", args=[run.id] if run else [])
 
 
-def submit_form(client, url, **values):
-    return client.post(url, {"idempotency_key": uuid.uuid4(), **values})
-
-
 def export_rows(client, run):
     content = client.get(get_url("export", run)).content
     return list(csv.DictReader(io.StringIO(content.decode("utf-8-sig"))))
@@ -70,7 +66,7 @@ def test_start_form_creates_the_chosen_run(
 ):
     ContractFactory(employer=employer, pay_frequency=PayFrequency.BIWEEKLY)
 
-    submit_form(console_client, get_url("start"), period=period)
+    submit_action(console_client, get_url("start"), period=period)
 
     assert str(PayrollRun.objects.get()) == expected_title
 
@@ -137,7 +133,7 @@ def test_confirmation_pays_the_run(console_client, employer, contract, worker):
     fund_employer(employer, 300_000)
     run = preview_run(employer)
 
-    submit_form(console_client, get_url("confirm", run), fingerprint=run.fingerprint)
+    submit_action(console_client, get_url("confirm", run), fingerprint=run.fingerprint)
     finish_step(run)
 
     assert get_balances(worker) == (300_000, 0)
@@ -146,7 +142,7 @@ def test_confirmation_pays_the_run(console_client, employer, contract, worker):
 def test_confirming_a_paid_run_says_so(console_client, employer, contract):
     run = run_payroll(employer)
 
-    response = submit_form(console_client, get_url("confirm", run), fingerprint=run.fingerprint)
+    response = submit_action(console_client, get_url("confirm", run), fingerprint=run.fingerprint)
 
     assertContains(response, "This run has already been paid.")
 
@@ -155,13 +151,13 @@ def test_recalculation_updates_the_preview(console_client, employer, contract):
     run = preview_run(employer)
     add_milestone(contract=contract, description="Launch", amount_minor=80_000)
 
-    submit_form(console_client, get_url("recalculate", run))
+    submit_action(console_client, get_url("recalculate", run))
 
     assert finish_step(run).total_cents == 380_000
 
 
 def test_discarding_removes_the_preview(console_client, employer, contract):
-    submit_form(console_client, get_url("discard", preview_run(employer)))
+    submit_action(console_client, get_url("discard", preview_run(employer)))
 
     assert not PayrollRun.objects.exists()
 

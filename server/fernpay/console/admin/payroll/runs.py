@@ -21,8 +21,7 @@ from fernpay.payroll.selectors import get_available_funding_cents
 from fernpay.payroll.services.runs import confirm_run, discard_run, start_run
 
 PROGRESS_REFRESH_SECONDS = 2
-# Confirmation is offered inside the preview, whose link carries the fingerprint.
-ACTION_PATHS_BY_STATUS: dict[str, list[str]] = {
+ACTIONS_BY_STATUS: dict[str, list[str]] = {
     RunStatus.READY: ["discard", "recalculate", "export"],
     RunStatus.FAILED: ["discard", "recalculate"],
     RunStatus.PAID: ["export"],
@@ -38,7 +37,9 @@ class PayrollRunAdmin(EmployerScopedAdmin):
     list_display = ["period", "schedule", "payday", "payslips", "state", "total"]
     ordering = ["-created_at"]
     actions_list = ["start"]
-    actions_detail = ["discard", "recalculate", "export", "confirm"]
+    actions_detail = ["discard", "recalculate", "export"]
+    # The preview itself links to this page, so that the link carries its fingerprint.
+    extra_routes = {"confirm": "<str:object_id>/confirm/"}
 
     total = build_money_column("Total", "total_cents")
     state = build_status_column(
@@ -68,10 +69,8 @@ class PayrollRunAdmin(EmployerScopedAdmin):
     def get_sections(self, request: HttpRequest, run: PayrollRun) -> list[Section]:
         return build_run_sections(request, run)
 
-    def get_actions_detail(self, request: HttpRequest, object_id: Any) -> list[Any]:
-        paths = ACTION_PATHS_BY_STATUS.get(self.get_object_or_404(request, object_id).status, [])
-        actions = super().get_actions_detail(request, object_id)
-        return [detail_action for detail_action in actions if detail_action.path in paths]
+    def is_action_available(self, request: HttpRequest, run: PayrollRun, name: str) -> bool:
+        return name in ACTIONS_BY_STATUS.get(run.status, [])
 
     def render_change_form(
         self, request: HttpRequest, context: dict[str, Any], *args: Any, **kwargs: Any
@@ -100,7 +99,6 @@ class PayrollRunAdmin(EmployerScopedAdmin):
             submit=submit,
         )
 
-    @action(description="Confirm and pay")
     def confirm(self, request: HttpRequest, object_id: str) -> HttpResponse:
         run = self.get_object_or_404(request, object_id)
         total = format_money(run.total_cents)
