@@ -1,0 +1,88 @@
+import {
+  callApi,
+  getFact,
+  getText,
+  postDevTool,
+  pressButton,
+  signInAsNewWorker,
+  signInAsSeededWorker,
+} from '../support/app';
+import { EMPLOYER_ADMIN_EMAIL, OPERATOR_EMAIL, test } from '../support/fixtures';
+import {
+  buildColleagues,
+  importWeeklyContracts,
+  PAYROLL_PATH,
+  previewNextRun,
+  recordDeposit,
+} from '../support/payroll';
+import { captureConsolePage, captureQueryStates, captureScreen } from '../support/screenshots';
+
+const LONG_NAME = 'Oluwadamilaremilekunayo Nguyễn-Featherstonehaugh';
+
+test('payslips', async ({ page }) => {
+  await signInAsSeededWorker(page);
+  await captureQueryStates(page, 'documents/payslips', { link: '/payslips', apiPath: '/earnings' });
+
+  const { results } = await callApi(page, 'GET', '/payslips');
+  const path = `/payslips/${results[0].id}`;
+  await captureQueryStates(page, 'documents/payslip', { link: path, apiPath: path });
+});
+
+test('statements and proof of income', async ({ page }) => {
+  await signInAsSeededWorker(page);
+  await captureQueryStates(page, 'documents/statements', {
+    link: '/statements',
+    apiPath: '/statement',
+  });
+  await captureQueryStates(page, 'documents/income', {
+    link: '/proof-of-income',
+    apiPath: '/income',
+  });
+});
+
+test('documents before the first payday', async ({ page }) => {
+  await signInAsNewWorker(page, { fullName: LONG_NAME, balanceCents: 987_654_321 });
+  await page.goto('/payslips');
+  await getText(page, 'No payslips yet').waitFor();
+  await captureScreen(page, 'documents/payslips-empty');
+
+  await page.goto('/proof-of-income');
+  await getFact(page, /^Name/).waitFor();
+  await captureScreen(page, 'documents/income-long');
+
+  await page.goto('/statements');
+  await getFact(page, /^Closing balance/).waitFor();
+  await captureScreen(page, 'documents/statements-long');
+});
+
+test('payroll history in the console', async ({ openConsole }) => {
+  const page = await openConsole(EMPLOYER_ADMIN_EMAIL);
+  await page.goto(PAYROLL_PATH);
+  await captureConsolePage(page, 'payroll/runs');
+
+  await page.locator('#result_list tbody').getByRole('link').first().click();
+  await page.getByText('Total paid').waitFor();
+  await captureConsolePage(page, 'payroll/paid');
+
+  await page.goto(`${PAYROLL_PATH}start/`);
+  await captureConsolePage(page, 'payroll/start');
+});
+
+test('a first run in the console', async ({ page, openConsole }) => {
+  const worker = await postDevTool(page, 'workers', { fullName: LONG_NAME, hasContract: false });
+  const consolePage = await openConsole(worker.adminEmail);
+  await importWeeklyContracts(consolePage, [worker, ...buildColleagues(2)]);
+  await consolePage.goto(PAYROLL_PATH);
+  await captureConsolePage(consolePage, 'payroll/runs-empty');
+
+  await previewNextRun(consolePage);
+  await captureConsolePage(consolePage, 'payroll/preview-funding-short');
+
+  await recordDeposit(await openConsole(OPERATOR_EMAIL), worker.employerName, '5000');
+  await consolePage.reload();
+  await captureConsolePage(consolePage, 'payroll/preview');
+
+  await consolePage.getByRole('link', { name: 'Confirm and pay' }).click();
+  await consolePage.getByText('This cannot be undone').waitFor();
+  await captureConsolePage(consolePage, 'payroll/confirm');
+});
