@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import { callApi, getFact, getText, pressButton, signInAsNewWorker } from './support/app';
+import { callApi, getFact, pressButton, signInAsNewWorker } from './support/app';
 import { createExpense, reviewFirstRow } from './support/expenses';
 import { expect, OPERATOR_EMAIL, test } from './support/fixtures';
 import {
@@ -46,6 +46,7 @@ test('a run of 25 imported contracts pays an expense and deducts unpaid leave', 
   for (const [description, amount] of Object.entries(expectedLines)) {
     await expect(page.getByRole('group', { name: `${description}: ${amount}` })).toBeVisible();
   }
-  await page.goto(`/expenses/${expense.id}`);
-  await expect(getText(page, 'Reimbursed').first()).toBeVisible();
+  expect(await callApi(page, 'GET', `/expenses/${expense.id}`)).toMatchObject({
+    status: 'reimbursed',
+  });
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MonthlyEarnings } from '@/api/generated';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row, Stack } from '@/components/ui/Stack';
 import { Surface } from '@/components/ui/Surface';
@@ -34,23 +35,16 @@ export function EarningsCard({ earnings, selectedMonth, onSelect }: EarningsCard
   const styles = useStyles();
   const selectedEarnings = earnings.find(({ month }) => month === selectedMonth);
   const bars = buildChartBars(earnings, selectedMonth);
-  const chartTotal = t('earnings.chartTotal', {
-    amount: formatCents(bars.reduce((total, { paidCents }) => total + paidCents, 0)),
-    month: formatMonth(bars.at(-1)?.month ?? selectedMonth),
-  });
+  const totalCents = bars.reduce((total, { paidCents }) => total + paidCents, 0);
   return (
     <Surface>
       <Row gap="none">
-        <Stack style={styles.arrow}>
-          {earnings.some(({ month }) => month < selectedMonth) && (
-            <IconButton
-              variant="outlined"
-              icon="chevron-back"
-              label={t('earnings.previousMonth')}
-              onPress={() => onSelect(addMonths(selectedMonth, -1))}
-            />
-          )}
-        </Stack>
+        <MonthArrow
+          icon="chevron-back"
+          label={t('earnings.previousMonth')}
+          isEnabled={earnings.some(({ month }) => month < selectedMonth)}
+          onPress={() => onSelect(addMonths(selectedMonth, -1))}
+        />
         <Stack fill accessible aria-live="polite" gap="none" align="center">
           <Typography variant="caption" color="textSecondary" align="center">
             {formatMonth(selectedMonth)}
@@ -59,23 +53,38 @@ export function EarningsCard({ earnings, selectedMonth, onSelect }: EarningsCard
             {formatCents(selectedEarnings?.paidCents ?? 0)}
           </Typography>
         </Stack>
-        <Stack style={styles.arrow}>
-          {earnings.some(({ month }) => month > selectedMonth) && (
-            <IconButton
-              variant="outlined"
-              icon="chevron-forward"
-              label={t('earnings.nextMonth')}
-              onPress={() => onSelect(addMonths(selectedMonth, 1))}
-            />
-          )}
-        </Stack>
+        <MonthArrow
+          icon="chevron-forward"
+          label={t('earnings.nextMonth')}
+          isEnabled={earnings.some(({ month }) => month > selectedMonth)}
+          onPress={() => onSelect(addMonths(selectedMonth, 1))}
+        />
       </Row>
       <EarningsChart bars={bars} selectedMonth={selectedMonth} onSelect={onSelect} />
       <Typography variant="caption" color="textSecondary" align="center">
-        {chartTotal}
+        {t('earnings.chartTotal', { amount: formatCents(totalCents) })}
       </Typography>
       {selectedEarnings?.paidCents ? <EarningsBreakdown earnings={selectedEarnings} /> : null}
     </Surface>
+  );
+}
+
+interface MonthArrowProps {
+  icon: IconName;
+  label: string;
+  isEnabled: boolean;
+  onPress: () => void;
+}
+
+function MonthArrow({ isEnabled, ...buttonProps }: MonthArrowProps): ReactNode {
+  const styles = useStyles();
+  if (isEnabled) {
+    return <IconButton {...buttonProps} color="link" />;
+  }
+  return (
+    <Stack align="center" style={styles.disabledArrow}>
+      <Icon name={buttonProps.icon} size={22} color="border" />
+    </Stack>
   );
 }
 
@@ -95,7 +104,7 @@ function EarningsBreakdown({ earnings }: { earnings: MonthlyEarnings }): ReactNo
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  arrow: { width: sizes.touchTarget },
+  disabledArrow: { width: sizes.touchTarget },
   breakdown: {
     padding: spacing.md,
     borderRadius: radii.button,

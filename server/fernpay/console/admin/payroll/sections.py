@@ -3,6 +3,7 @@ from dataclasses import dataclass
 from django.core.paginator import Page, Paginator
 from django.db.models import Count, Exists, OuterRef, Q
 from django.http import HttpRequest
+from django.urls import reverse
 
 from fernpay.console.admin.payroll.forms import encode_period
 from fernpay.contracts.models import Employer
@@ -113,7 +114,11 @@ def _build_next_step(run: PayrollRun, available_cents: int) -> Section:
     if available_cents >= run.total_cents:
         return ConfirmationPrompt(run)
     missing = format_money(run.total_cents - available_cents)
-    return Notice(f"Your funding is {missing} short. Add funds to confirm this run.", "warning")
+    return Notice(
+        f"Your funding is {missing} short. Add funds to confirm this run.",
+        "warning",
+        Link("Deposits", reverse("console:contracts_deposit_changelist")),
+    )
 
 
 def _build_entry_list(request: HttpRequest, run: PayrollRun) -> EntryList:
