@@ -14,7 +14,7 @@ from fernpay.statements.statement import Statement
 from fernpay.users.models import User
 from fernpay.withdrawals.models import Withdrawal
 
-MAX_PDF_ENTRY_COUNT = 1500
+MAX_PDF_ENTRY_COUNT = 1000
 CSV_HEADER = ["Date", "Type", "Counterparty", "Amount (USD)", "Balance (USD)"]
 
 
