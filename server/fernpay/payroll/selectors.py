@@ -1,8 +1,8 @@
 from datetime import date
 
-from django.db.models import Exists, Max, OuterRef, Q, QuerySet, Sum
+from django.db.models import Max, QuerySet, Sum
 
-from fernpay.contracts.models import Contract, ContractType, Employer
+from fernpay.contracts.models import Contract, Employer
 from fernpay.contracts.pay_calendar import PayPeriod, get_pay_period
 from fernpay.core.dates import ONE_DAY
 from fernpay.ledger.models import LedgerAccount
@@ -30,24 +30,6 @@ def get_next_period(*, employer: Employer, frequency: str, today: date) -> PayPe
         frequency=frequency,
         anchor_date=employer.pay_anchor_date,
     )
-
-
-def get_runs_with_missed_contracts(*, employer: Employer) -> QuerySet[PayrollRun]:
-    """Return one run per paid period that a contract, signed afterwards, is still owed for."""
-    payslips = Payslip.objects.filter(
-        contract=OuterRef("id"),
-        start_date__lte=OuterRef(OuterRef("end_date")),
-        end_date__gte=OuterRef(OuterRef("start_date")),
-    )
-    missed_contracts = employer.contracts.exclude(type=ContractType.MILESTONE).filter(
-        ~Exists(payslips),
-        Q(end_date=None) | Q(end_date__gte=OuterRef("start_date")),
-        start_date__lte=OuterRef("payday"),
-        pay_frequency=OuterRef("kind"),
-        signed_at__gt=OuterRef("confirmed_at"),
-    )
-    runs = get_paid_runs(employer=employer).filter(Exists(missed_contracts))
-    return runs.order_by("start_date", "kind").distinct("start_date", "kind")
 
 
 def get_paid_through_date(*, contract: Contract) -> date | None:

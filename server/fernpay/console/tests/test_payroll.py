@@ -99,6 +99,14 @@ def test_preview_lists_a_worker_who_is_no_longer_paid(console_client, employer, 
     assertContains(response, "Mateo Silva")
 
 
+def test_preview_warns_about_a_skipped_period(console_client, employer, contract):
+    run_payroll(employer, date(2027, 2, 1))
+
+    response = console_client.get(get_url("change", preview_run(employer, APRIL)))
+
+    assertContains(response, "You haven’t paid March 2027")
+
+
 def test_preview_search_narrows_the_entries(console_client, employer, contract):
     ContractFactory(employer=employer, full_name="Mateo Silva")
 
@@ -166,7 +174,7 @@ def test_list_warns_about_a_missed_contract(console_client, employer, contract):
     run_payroll(employer, MARCH)
     ContractFactory(employer=employer)
 
-    assertContains(console_client.get(get_url("changelist")), "signed after you paid March 2027")
+    assertContains(console_client.get(get_url("changelist")), "after you paid March 2027")
 
 
 def test_export_keeps_a_formula_name_as_text(console_client, employer):

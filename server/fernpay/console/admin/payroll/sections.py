@@ -7,13 +7,15 @@ from django.urls import reverse
 
 from fernpay.console.admin.payroll.forms import encode_period
 from fernpay.contracts.models import Employer
+from fernpay.contracts.pay_calendar import PayPeriod
 from fernpay.core.consoles.display import render_money, render_with_caption
 from fernpay.core.consoles.sections import Figure, FigureRow, Link, Notice, Section, Table
-from fernpay.core.dates import format_date
+from fernpay.core.dates import ONE_DAY, format_date
 from fernpay.core.money import format_money
 from fernpay.payroll import selectors
 from fernpay.payroll.costs import get_next_run_period
 from fernpay.payroll.formatting import format_period
+from fernpay.payroll.missed_pay import get_runs_with_missed_contracts
 from fernpay.payroll.models import PROCESSING_STATUSES, PayrollRun, RunEntry, RunStatus
 from fernpay.payroll.progress import get_progress_percent
 
@@ -65,11 +67,11 @@ def build_overview(employer: Employer, *, start_url: str) -> list[Section]:
         figures.append(Figure("Held pay", format_money(held_cents), "Paid as each worker signs in"))
     notices = [
         Notice(
-            f"A contract was signed after you paid {run}, and is still owed that period.",
+            f"A contract was signed or extended after you paid {run}, and is still owed pay.",
             "warning",
             Link("Run it again", f"{start_url}?period={encode_period(run.kind, run.start_date)}"),
         )
-        for run in selectors.get_runs_with_missed_contracts(employer=employer)
+        for run in get_runs_with_missed_contracts(employer=employer)
     ]
     return [*notices, FigureRow(figures)]
 
@@ -88,6 +90,7 @@ def build_run_sections(request: HttpRequest, run: PayrollRun) -> list[Section]:
     if run.status == RunStatus.READY:
         available_cents = selectors.get_available_funding_cents(employer=run.employer)
         figures.append(Figure("Available funding", format_money(available_cents)))
+        sections += _warn_about_skipped_period(run, previous_runs)
         sections.append(_build_next_step(run, available_cents))
     sections += [FigureRow(figures), _build_entry_list(request, run)]
     return sections + _build_omitted_workers(run, previous_runs)
@@ -104,10 +107,22 @@ def _build_figures(run: PayrollRun, previous_runs: list[PayrollRun]) -> list[Fig
         Figure("Payslips", f"{run.payslip_count:,}"),
     ]
     if previous_runs:
-        change_cents = run.total_cents - sum(previous.total_cents for previous in previous_runs)
+        period_runs = run.employer.payroll_runs.filter(
+            kind=run.kind, start_date=run.start_date, created_at__lte=run.created_at
+        )
+        period_cents = sum(period_run.total_cents for period_run in period_runs)
+        change_cents = period_cents - sum(previous.total_cents for previous in previous_runs)
         change = ("+" if change_cents > 0 else "") + format_money(change_cents)
         figures.append(Figure("Change", change, f"Since {previous_runs[0]}"))
     return figures
+
+
+def _warn_about_skipped_period(run: PayrollRun, previous_runs: list[PayrollRun]) -> list[Section]:
+    if not previous_runs or previous_runs[0].end_date + ONE_DAY == run.start_date:
+        return []
+    gap = PayPeriod(previous_runs[0].end_date + ONE_DAY, run.start_date - ONE_DAY)
+    text = f"You haven’t paid {format_period(gap)}, and this run doesn’t include it."
+    return [Notice(text, "warning")]
 
 
 def _build_next_step(run: PayrollRun, available_cents: int) -> Section:
