@@ -4,10 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useSignOut } from '@/api/session.api';
 import { Button } from '@/components/ui/Button';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
+import { Notice } from '@/components/ui/Notice';
+import { useUnsentDraftCount } from '@/store/outbox.store';
 
 export function SignOutButton(): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
   const signOut = useSignOut();
+  const draftCount = useUnsentDraftCount();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmSignOut(): void {
@@ -32,7 +35,15 @@ export function SignOutButton(): ReactNode {
         confirmLabel={t('signOut.confirm')}
         onConfirm={confirmSignOut}
         onClose={() => setIsConfirming(false)}
-      />
+      >
+        {draftCount > 0 && (
+          <Notice
+            tone="warning"
+            title={t('signOut.draftsTitle', { count: draftCount })}
+            message={t('signOut.draftsMessage')}
+          />
+        )}
+      </ConfirmationSheet>
     </>
   );
 }

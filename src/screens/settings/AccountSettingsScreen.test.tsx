@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Appearance, Linking } from 'react-native';
 
+import { saveOutboxItem } from '@/store/outbox.store';
 import { buildUser } from '@/testing/fixtures/activity';
+import { buildExpenseItem } from '@/testing/fixtures/expenses';
 import { fillField, pressButton, pressControl } from '@/testing/interactions';
 import { mockEndpoint, mockRefusal } from '@/testing/mockServer';
 import { renderApp } from '@/testing/renderApp';
@@ -86,6 +88,15 @@ describe('help', () => {
 });
 
 describe('sign-out', () => {
+  it('warns of an unsent draft', async () => {
+    await saveOutboxItem(buildExpenseItem({ status: 'draft' }));
+    await renderApp({ link: 'settings' });
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText('You have 1 unsent draft.')).toBeOnTheScreen();
+  });
+
   it('revokes the session after confirmation', async () => {
     const requests = mockEndpoint('delete', '/session', {});
     await renderApp({ link: 'settings' });
