@@ -13,6 +13,7 @@ import type { AppConfig } from '@/config';
 import { useStartup } from '@/hooks/useStartup';
 import { AppearanceListener } from '@/listeners/AppearanceListener';
 import { ConnectivityListener } from '@/listeners/ConnectivityListener';
+import { DeletionListener } from '@/listeners/DeletionListener';
 import { LiveUpdateListener } from '@/listeners/LiveUpdateListener';
 import { OutboxListener } from '@/listeners/OutboxListener';
 import { ProfileListener } from '@/listeners/ProfileListener';
@@ -65,6 +66,7 @@ function SignedInListeners(): ReactNode {
       <OutboxListener />
       <LiveUpdateListener />
       <PushListener />
+      <DeletionListener />
     </>
   );
 }
