@@ -23,7 +23,9 @@ _BRANDING: dict[str, Any] = {
     "STYLES": [
         _get_static_url(f"core/consoles/{name}.css") for name in ["theme", "page", "sections"]
     ],
-    "SCRIPTS": [_get_static_url("core/consoles/keyboard.js")],
+    "SCRIPTS": [
+        _get_static_url(f"core/consoles/{name}.js") for name in ["keyboard", "system_theme"]
+    ],
     "ACCOUNT": {
         "navigation": [
             {"title": "Change password", "link": reverse_lazy("account_change_password")},

@@ -7,6 +7,8 @@ from fernpay.core.consoles.navigation import build_item, build_list_item
 from fernpay.fx.models import HeldRate
 from fernpay.operations.queues import get_queues
 
+COLLAPSED_GROUPS = {"Pricing", "Oversight"}
+
 
 def get_navigation(request: HttpRequest) -> list[dict[str, Any]]:
     queues = get_queues()
@@ -19,6 +21,7 @@ def get_navigation(request: HttpRequest) -> list[dict[str, Any]]:
             build_list("Payout batches", "stacks", "withdrawals_payoutbatch"),
             build_list("Card orders", "credit_card", "cards_card", queues.card_orders.rows),
             build_list("Held credits", "lock_clock", "ledger_heldcredit", queues.held_credits.rows),
+            build_list("Held rates", "rule", "fx_heldrate", HeldRate.objects.all()),
             build_list("Deletion requests", "person_remove", "privacy_deletionrequest"),
         ],
         "Customers": [
@@ -34,7 +37,6 @@ def get_navigation(request: HttpRequest) -> list[dict[str, Any]]:
         "Pricing": [
             build_list("Fees and currencies", "percent", "withdrawals_payoutmethod"),
             build_list("Exchange rates", "currency_exchange", "fx_fxrate"),
-            build_list("Held rates", "rule", "fx_heldrate", HeldRate.objects.all()),
             build_list("Insurance plans", "medical_services", "insurance_insuranceplan"),
         ],
         "Oversight": [
@@ -43,4 +45,7 @@ def get_navigation(request: HttpRequest) -> list[dict[str, Any]]:
             build_list("Audit log", "history", "admin_logentry"),
         ],
     }
-    return [{"title": title, "items": items} for title, items in groups.items()]
+    return [
+        {"title": title, "items": items, "collapsible": title in COLLAPSED_GROUPS}
+        for title, items in groups.items()
+    ]

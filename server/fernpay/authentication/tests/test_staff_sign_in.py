@@ -102,6 +102,15 @@ def test_admin_login_route_accepts_no_credentials(client, staff_user, url):
     assert get_final_view_name(client) == "account_login"
 
 
+def test_disconnected_authenticator_must_be_replaced(client, staff_user, secret):
+    submit_password(client, staff_user)
+    submit_code(client, generate_code(secret))
+
+    client.post(reverse("mfa_deactivate_totp"))
+
+    assert get_final_view_name(client) == "mfa_activate_totp"
+
+
 def test_code_works_once(client, staff_user, secret):
     code = generate_code(secret)
     for each_client in (Client(), client):

@@ -111,8 +111,7 @@ label {
   font-weight: 600;
 }
 
-input,
-textarea {
+input {
   width: 100%;
   padding: 14px;
   border: 1px solid var(--text-secondary);
@@ -130,7 +129,6 @@ textarea {
     border-color: var(--border);
     background: var(--surface-variant);
     font-family: monospace;
-    resize: none;
   }
 }
 
@@ -186,6 +184,17 @@ a,
   color: var(--danger);
   font-size: 13px;
   list-style: none;
+}
+
+.recovery-codes {
+  padding: 16px;
+  border-radius: 12px;
+  background: var(--surface-variant);
+  color: var(--text);
+  columns: 2;
+  font: 17px/30px monospace;
+  list-style: none;
+  text-align: center;
 }
 
 /* Scanners need a light ground in both themes. */

@@ -77,11 +77,22 @@
     padding-inline: 16px;
   }
 
+  /* The pagination bar. */
+  > .lg\:sticky {
+    position: static;
+    border: 0;
+    background: none;
+  }
+
   > :has(#header-inner) {
     margin-block: 12px 4px;
     border: 0;
     background: none;
   }
+}
+
+.bg-red-600 {
+  background: #b91c1c;
 }
 
 #header-inner ul {
@@ -103,13 +114,17 @@
 
 #nav-sidebar-apps {
   h2 {
-    margin-block: 8px 0;
+    margin-block: 2px 0;
     color: var(--text-secondary);
     font-size: 12px;
   }
 
+  ol {
+    gap: 0;
+  }
+
   a {
-    height: 34px;
+    height: 32px;
   }
 
   /* The count of waiting work. */
@@ -120,7 +135,25 @@
   }
 }
 
-.result-list-wrapper > div > :has(> #toolbar, > .filter-tabs, > a),
+/* The bar with the search field and the filters. */
+.result-list-wrapper > div > :has(> #toolbar, > .filter-tabs, > a) {
+  background: var(--surface);
+
+  @media (width >= 64rem) {
+    align-items: center;
+
+    #changelist-search > div {
+      width: auto;
+    }
+
+    #toolbar {
+      flex: 1 1 0;
+      min-width: 12rem;
+      max-width: 24rem;
+    }
+  }
+}
+
 fieldset.module > .border,
 .tabular table,
 #result_list .data-row {
