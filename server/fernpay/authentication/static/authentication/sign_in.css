@@ -97,6 +97,10 @@ section {
   }
 }
 
+hr {
+  display: none;
+}
+
 footer {
   display: flex;
   justify-content: space-between;

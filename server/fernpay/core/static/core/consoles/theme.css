@@ -137,10 +137,9 @@
 
 /* The bar with the search field and the filters. */
 .result-list-wrapper > div > :has(> #toolbar, > .filter-tabs, > a) {
-  background: var(--surface);
-
   @media (width >= 64rem) {
     align-items: center;
+    background: var(--surface);
 
     #changelist-search > div {
       width: auto;
