@@ -27,3 +27,9 @@ def test_admin_removes_a_colleague(console_client, employer):
 
 def test_admin_cannot_remove_their_own_access(console_client, employer):
     assert remove_access(console_client, employer.memberships.get().staff_user_id).is_active
+
+
+def test_list_cannot_be_filtered_by_password_hash(console_client):
+    url = reverse("console:users_staffuser_changelist", query={"password__startswith": "p"})
+
+    assert console_client.get(url).status_code == 400

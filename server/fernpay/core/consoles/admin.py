@@ -105,6 +105,11 @@ class ServiceAdmin(ModelAdmin):
     def has_delete_permission(self, request: HttpRequest, obj: Any = None) -> bool:
         return False
 
+    def lookup_allowed(self, lookup: str, value: str, request: Any = None) -> bool:
+        """Allow only the declared filters. Django would allow any column, even a password hash."""
+        names = [getattr(item, "parameter_name", item) for item in self.list_filter]
+        return lookup.removesuffix("__exact") in names and value.isprintable()
+
     def get_object(self, request: HttpRequest, object_id: str, from_field: Any = None) -> Any:
         # Django's own views would redirect to the index for a missing row.
         return self.get_object_or_404(request, object_id)
