@@ -94,12 +94,12 @@ export function ExpenseFields({ form, decimalAmount }: ExpenseFieldsProps): Reac
 
 function ReviewNotice({ highlightedFields, ocrConfidence }: ExpenseFormValues): ReactNode {
   const { t } = useTranslation('expenses');
-  if (highlightedFields.length === 0 || ocrConfidence === null) {
+  if (highlightedFields.length === 0) {
     return null;
   }
+  const isHardToRead = ocrConfidence !== null && ocrConfidence < MIN_CONFIDENCE;
   const fields = highlightedFields.map((field) => t(`fields.${field}`)).join(', ');
-  const message =
-    ocrConfidence < MIN_CONFIDENCE ? t('form.hardToRead') : t('form.checkFields', { fields });
+  const message = isHardToRead ? t('form.hardToRead') : t('form.checkFields', { fields });
   return <Notice tone="warning" message={message} />;
 }
 

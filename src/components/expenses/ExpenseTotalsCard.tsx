@@ -11,6 +11,8 @@ import { useColors } from '@/theme/useColors';
 import { formatShortDate } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
 
+const MAX_LARGE_AMOUNT_LENGTH = 9;
+
 export function ExpenseTotalsCard({
   submittedCents,
   approvedCents,
@@ -52,7 +54,12 @@ function Total({ label, amountCents, color }: TotalProps): ReactNode {
       <Typography variant="caption" color="textSecondary">
         {label}
       </Typography>
-      <Typography variant="amount" color={color} numberOfLines={1} adjustsFontSizeToFit>
+      <Typography
+        variant={amount.length > MAX_LARGE_AMOUNT_LENGTH ? 'name' : 'amount'}
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {amount}
       </Typography>
     </Stack>

@@ -50,7 +50,7 @@ export function ReceiptPicker({ receipt, capture }: ReceiptPickerProps): ReactNo
       )}
       {pickerError && <Notice tone="warning" message={t(`receipt.${pickerError}`)} />}
       {pickerError === 'cameraDenied' && (
-        <Row wrap gap="none" justify="center" style={styles.links}>
+        <Row wrap gap="xl" justify="center" style={styles.links}>
           <LinkButton label={t('receipt.useLibrary')} onPress={() => pickPhoto('library')} />
           <LinkButton label={t('receipt.openSettings')} onPress={() => Linking.openSettings()} />
         </Row>
@@ -87,7 +87,7 @@ function AttachedReceipt({
           <Typography variant="caption" color="textSecondary">
             {caption}
           </Typography>
-          <Row wrap gap="none" style={styles.links}>
+          <Row wrap gap="xl" style={styles.links}>
             {isReading ? (
               <LinkButton label={t('receipt.skip')} onPress={capture.skipReading} />
             ) : (
@@ -109,7 +109,7 @@ function AttachedReceipt({
 const useStyles = createThemedStyles((colors) => ({
   card: { padding: spacing.md },
   thumbnail: { width: 72, height: 92 },
-  links: { columnGap: spacing.xl, marginBottom: -spacing.sm },
+  links: { rowGap: 0, marginBottom: -spacing.sm },
   spinner: {
     ...StyleSheet.absoluteFill,
     justifyContent: 'center',

@@ -30,10 +30,14 @@ export function buildExpenseTimeline(expense: Expense): TimelineEntry[] {
 }
 
 function buildPaymentEntry({ status, expectedPayDate, reimbursedAt }: Expense): TimelineEntry {
-  const title = t('expenses:timeline.paid');
   if (reimbursedAt) {
-    return { title, caption: formatDateTime(reimbursedAt), state: 'done' };
+    return {
+      title: t('expenses:timeline.paid'),
+      caption: formatDateTime(reimbursedAt),
+      state: 'done',
+    };
   }
+  const title = t('expenses:timeline.payment');
   if (status !== 'approved') {
     return { title, caption: t('expenses:timeline.afterApproval'), state: 'upcoming' };
   }

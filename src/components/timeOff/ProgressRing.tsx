@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
 import type { ColorName } from '@/theme/colors';
-import { spacing } from '@/theme/metrics';
+import { spacing, TRANSITION_MS } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 
 const SIZE = 168;
@@ -12,10 +13,17 @@ const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const CIRCLE = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
 
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
+interface Arc {
+  color: ColorName;
+  fraction: number;
+}
+
 interface ProgressRingProps {
   label: string;
   /** Each arc runs clockwise from the top to its `fraction`, and covers the arcs before it. */
-  arcs: readonly { color: ColorName; fraction: number }[];
+  arcs: readonly Arc[];
   children: ReactNode;
 }
 
@@ -28,19 +36,33 @@ export function ProgressRing({ label, arcs, children }: ProgressRingProps): Reac
           <Circle {...CIRCLE} stroke={colors.progressTrack} />
           {arcs
             .filter(({ fraction }) => fraction > 0)
-            .map(({ color, fraction }) => (
-              <Circle
-                key={color}
-                {...CIRCLE}
-                stroke={colors[color]}
-                strokeLinecap="round"
-                strokeDasharray={[fraction * CIRCUMFERENCE, CIRCUMFERENCE]}
-              />
+            .map((arc) => (
+              <RingArc key={arc.color} {...arc} />
             ))}
         </Svg>
       </View>
       {children}
     </View>
+  );
+}
+
+function RingArc({ color, fraction }: Arc): ReactNode {
+  const colors = useColors();
+  const drawnFraction = useSharedValue(0);
+  const animatedProps = useAnimatedProps(() => ({
+    strokeDashoffset: (1 - drawnFraction.get()) * CIRCUMFERENCE,
+  }));
+  useEffect(() => {
+    drawnFraction.set(withTiming(fraction, { duration: TRANSITION_MS }));
+  }, [drawnFraction, fraction]);
+  return (
+    <AnimatedCircle
+      {...CIRCLE}
+      stroke={colors[color]}
+      strokeLinecap="round"
+      strokeDasharray={CIRCUMFERENCE}
+      animatedProps={animatedProps}
+    />
   );
 }
 

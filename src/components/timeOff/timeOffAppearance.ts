@@ -1,9 +1,10 @@
 import { t } from 'i18next';
+import moment from 'moment';
 
 import type { TimeOff, TimeOffLeaveType, TimeOffStatus } from '@/api/generated';
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/theme/colors';
-import { formatShortDate } from '@/utils/dates';
+import { formatDateParts, formatShortDate } from '@/utils/dates';
 import { formatDecimal } from '@/utils/money';
 
 export const LEAVE_ICONS: Record<TimeOffLeaveType, IconName> = {
@@ -28,6 +29,10 @@ export function formatDateRange({
   startDate,
   endDate,
 }: Pick<TimeOff, 'startDate' | 'endDate'>): string {
-  const dates = startDate === endDate ? [startDate] : [startDate, endDate];
-  return dates.map(formatShortDate).join(' – ');
+  if (startDate === endDate) {
+    return formatShortDate(startDate);
+  }
+  const year = moment(startDate).isSame(endDate, 'year') ? undefined : 'numeric';
+  const start = formatDateParts(startDate, { day: 'numeric', month: 'short', year });
+  return `${start} – ${formatShortDate(endDate)}`;
 }

@@ -64,12 +64,7 @@ export function ExpenseForm({
 
   const capture = useReceiptCapture({
     onChange: (receipt) =>
-      form.setValues((values) => ({
-        ...values,
-        receipt,
-        ocrConfidence: null,
-        highlightedFields: [],
-      })),
+      form.setValues((values) => ({ ...values, receipt, ocrConfidence: null })),
     onRead: (reading) => form.setValues((values) => applyReading(values, reading, currencies)),
   });
 

@@ -20,7 +20,8 @@ it('shows the days left, with the approved and the pending days apart', async ()
 
   await renderApp({ link: 'time-off' });
 
-  expect(await screen.findByLabelText(/^14\.5 days left/)).toBeVisible();
+  await screen.findByText('No requests yet');
+  expect(screen.getByLabelText(/^14\.5 days left/)).toBeVisible();
   expect(screen.getByLabelText('Used: 1.5 days')).toBeVisible();
   expect(screen.getByLabelText('Pending: 4 days')).toBeVisible();
 });

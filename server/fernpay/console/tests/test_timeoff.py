@@ -1,4 +1,3 @@
-import uuid
 from datetime import date
 
 import pytest
@@ -6,6 +5,7 @@ from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
 from fernpay.console.tests.reviews import post_review
+from fernpay.core.tests.consoles import submit_action
 from fernpay.timeoff.balances import get_entitled_days
 from fernpay.timeoff.models import TimeOffRequest, TimeOffStatus
 from fernpay.timeoff.tests.factories import TimeOffRequestFactory
@@ -28,8 +28,7 @@ def time_off(employer):
 
 
 def post_entitlement(client, contract, days):
-    form_data = {"idempotency_key": uuid.uuid4(), "year": 2027, "days": days}
-    return client.post(f"{BALANCES_URL}{contract.id}/entitlement/", form_data)
+    return submit_action(client, f"{BALANCES_URL}{contract.id}/entitlement/", year=2027, days=days)
 
 
 @pytest.mark.parametrize(
@@ -55,9 +54,8 @@ def test_review_page_names_only_colleagues_who_are_also_away(console_client, tim
 
 def test_approved_leave_can_be_revoked(console_client, time_off):
     TimeOffRequest.objects.update(status=TimeOffStatus.APPROVED)
-    form_data = {"idempotency_key": uuid.uuid4(), "note": "Moved to May."}
 
-    console_client.post(f"{REQUESTS_URL}{time_off.id}/revoke/", form_data)
+    submit_action(console_client, f"{REQUESTS_URL}{time_off.id}/revoke/", note="Moved to May.")
 
     assert TimeOffRequest.objects.get().status == TimeOffStatus.CANCELLED
 
