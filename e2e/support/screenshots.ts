@@ -20,6 +20,11 @@ async function waitForLayout(page: Page) {
 async function captureThemes(page: Page, fileStem: string, fullPage = false) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
+    // The consoles read the colour scheme only when a page loads.
+    await page.evaluate(
+      (isDark) => document.documentElement.classList.toggle('dark', isDark),
+      colorScheme === 'dark',
+    );
     await waitForLayout(page);
     await page.screenshot({
       path: `${OUTPUT_DIRECTORY}/${fileStem}-${colorScheme}.png`,
