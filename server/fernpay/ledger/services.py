@@ -1,6 +1,8 @@
 from collections import Counter
 from collections.abc import Sequence
 
+from django.db.models import BigIntegerField, Func, JSONField, TextField, Value
+from django.db.models.functions import Cast
 from django.db.transaction import atomic
 from django.utils import timezone
 
@@ -42,17 +44,10 @@ def post_transfers(transfers: Sequence[Transfer]) -> None:
         for account_id in (transfer.source_id, transfer.destination_id)
     )
     held_credits = _redirect_closed_account_credits(transfers, accounts)
-    _apply_to_balances(transfers, accounts)
+    new_balances = _compute_balances(transfers, accounts)
 
     Transfer.objects.bulk_create(transfers, batch_size=BATCH_SIZE)
-    # An upsert of the locked rows is one statement; bulk_update would build a CASE per row.
-    LedgerAccount.objects.bulk_create(
-        accounts.values(),
-        batch_size=BATCH_SIZE,
-        update_conflicts=True,
-        unique_fields=["id"],
-        update_fields=["balance_cents", "updated_at"],
-    )
+    _save_balances(new_balances)
     if held_credits:
         HeldCredit.objects.bulk_create(held_credits)
         alert_operator(
@@ -111,7 +106,10 @@ def _redirect_closed_account_credits(
     return held_credits
 
 
-def _apply_to_balances(transfers: Sequence[Transfer], accounts: dict[int, LedgerAccount]) -> None:
+def _compute_balances(
+    transfers: Sequence[Transfer], accounts: dict[int, LedgerAccount]
+) -> dict[int, int]:
+    """Return the balance in cents after `transfers`, by account ID."""
     change_cents: Counter[int] = Counter()
     for transfer in transfers:
         if transfer.amount_cents <= 0:
@@ -119,12 +117,24 @@ def _apply_to_balances(transfers: Sequence[Transfer], accounts: dict[int, Ledger
         change_cents[transfer.source_id] -= transfer.amount_cents
         change_cents[transfer.destination_id] += transfer.amount_cents
 
-    now = timezone.now()
+    new_balances = {}
     for account in accounts.values():
         balance_cents = account.get_balance_cents() + change_cents[account.id]
         if balance_cents < 0:
             raise InsufficientFundsError(
                 balance_cents=account.get_balance_cents(), missing_cents=-balance_cents
             )
-        account.balance_cents = balance_cents
-        account.updated_at = now
+        new_balances[account.id] = balance_cents
+    return new_balances
+
+
+def _save_balances(new_balances: dict[int, int]) -> None:
+    # Each row looks its ID up in one JSON object. bulk_update would build a CASE per row.
+    new_balance = Func(
+        Value(new_balances, JSONField()),
+        Cast("id", TextField()),
+        function="jsonb_extract_path_text",
+    )
+    LedgerAccount.objects.filter(id__in=new_balances).update(
+        balance_cents=Cast(new_balance, BigIntegerField()), updated_at=timezone.now()
+    )
