@@ -8,6 +8,18 @@ from fernpay.ledger.models import Transaction, Wallet
 from fernpay.users.models import User
 
 RECENT_TRANSACTION_COUNT = 5
+# What `get_next_payday` and UnsignedContractSerializer read.
+CONTRACT_FIELDS = [
+    "user",
+    "role",
+    "type",
+    "status",
+    "start_date",
+    "end_date",
+    "pay_frequency",
+    "employer__name",
+    "employer__pay_anchor_date",
+]
 
 
 @dataclass(frozen=True)
@@ -21,7 +33,7 @@ class Home:
 def get_home(*, user: User) -> Home:
     wallet = get_wallet(user=user)
     transactions = wallet.transactions.order_by("-created_at", "-id")[:RECENT_TRANSACTION_COUNT]
-    contracts = list(user.contracts.select_related("employer"))
+    contracts = list(user.contracts.select_related("employer").only(*CONTRACT_FIELDS))
     today = user.get_today()
     paydays = [get_next_payday(contract=contract, today=today) for contract in contracts]
     return Home(

@@ -21,9 +21,12 @@ from fernpay.users.authentication import get_user
 
 
 class HomeView(APIView):
+    # Requests share one instance: building its fields costs more than rendering with them.
+    serializer = HomeSerializer()
+
     @extend_schema(operation_id="getHome", responses=HomeSerializer)
     def get(self, request: Request) -> Response:
-        return Response(HomeSerializer(get_home(user=get_user(request))).data)
+        return Response(self.serializer.to_representation(get_home(user=get_user(request))))
 
 
 @extend_schema_view(get=extend_schema(operation_id="listTransactions"))
