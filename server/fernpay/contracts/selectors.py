@@ -21,6 +21,14 @@ def get_contracts(*, user: User) -> QuerySet[Contract]:
     )
 
 
+def list_contract_ids(*, user: User) -> list[UUID]:
+    """Return the IDs to filter a worker's rows by.
+
+    With a single ID, PostgreSQL reads a page in index order. After a join it sorts every row.
+    """
+    return list(user.contracts.values_list("id", flat=True))
+
+
 def resolve_signed_contract(*, user: User, contract_id: UUID | None) -> Contract:
     """Return the contract that an expense or a leave request belongs to.
 

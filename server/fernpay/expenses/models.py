@@ -52,6 +52,11 @@ class Expense(BaseModel):
     class Meta:
         indexes = [
             models.Index(fields=["contract", "-created_at", "-id"], name="expense_newest_first"),
+            models.Index(
+                fields=["contract"],
+                condition=~Q(status=ExpenseStatus.REIMBURSED),
+                name="expense_unreimbursed",
+            ),
             models.Index(fields=["contract", "date"], name="expense_duplicates"),
             models.Index(fields=["status", "submitted_at"], name="expense_review_queue"),
         ]

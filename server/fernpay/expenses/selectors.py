@@ -4,6 +4,7 @@ from django.db.models import Exists, OuterRef, Prefetch, QuerySet
 
 from fernpay.contracts.models import Contract
 from fernpay.contracts.pay_calendar import get_next_payday
+from fernpay.contracts.selectors import list_contract_ids
 from fernpay.expenses.models import Expense, ExpenseStatus
 from fernpay.users.models import User
 
@@ -22,10 +23,11 @@ def build_duplicate_subquery() -> QuerySet[Expense]:
 
 
 def list_worker_expenses(*, user: User) -> QuerySet[Expense]:
+    contract_ids = list_contract_ids(user=user)
     return (
-        Expense.objects.filter(contract__user=user)
+        Expense.objects.filter(contract__in=contract_ids)
         .prefetch_related(Prefetch("contract", Contract.objects.select_related("employer", "user")))
-        .annotate(is_duplicate=Exists(build_duplicate_subquery().filter(contract__user=user)))
+        .annotate(is_duplicate=Exists(build_duplicate_subquery().filter(contract__in=contract_ids)))
     )
 
 

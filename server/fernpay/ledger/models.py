@@ -126,6 +126,17 @@ class Transaction(BaseModel):
     class Meta:
         indexes = [
             models.Index(fields=["wallet", "-created_at", "-id"], name="transaction_history"),
+            # For the list's filters. A common value fills a page from the index above.
+            models.Index(
+                fields=["wallet", "type", "-created_at", "-id"],
+                condition=~Q(type=TransactionType.CARD_SPEND),
+                name="transaction_by_type",
+            ),
+            models.Index(
+                fields=["wallet", "status", "-created_at", "-id"],
+                condition=~Q(status=TransactionStatus.COMPLETED),
+                name="transaction_by_status",
+            ),
             models.Index(
                 fields=["original"], condition=Q(original__isnull=False), name="transaction_refunds"
             ),

@@ -8,6 +8,7 @@ from typing import Any
 from django.db.models import Q, QuerySet, Sum
 from django.db.models.functions import TruncMonth
 
+from fernpay.contracts.selectors import list_contract_ids
 from fernpay.payroll.models import LineKind, Payslip, PayslipLine
 from fernpay.users.models import User
 
@@ -36,7 +37,7 @@ class MonthlyEarnings:
 
 
 def get_payslips(*, user: User) -> QuerySet[Payslip]:
-    payslips = Payslip.objects.filter(contract__user=user)
+    payslips = Payslip.objects.filter(contract__in=list_contract_ids(user=user))
     return payslips.select_related("run__employer", "contract", "transaction")
 
 

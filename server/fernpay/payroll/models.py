@@ -120,7 +120,9 @@ class Payslip(BaseModel):
     """
 
     run = models.ForeignKey(PayrollRun, on_delete=models.PROTECT, related_name="payslips")
-    contract = models.ForeignKey(Contract, on_delete=models.PROTECT, related_name="payslips")
+    contract = models.ForeignKey(
+        Contract, on_delete=models.PROTECT, related_name="payslips", db_index=False
+    )
     start_date = models.DateField(null=True, help_text="First paid day. Empty without a salary.")
     end_date = models.DateField(null=True)
     net_cents = models.BigIntegerField(help_text="The sum of its lines.")
@@ -133,6 +135,7 @@ class Payslip(BaseModel):
             models.Index(
                 fields=["contract"], condition=Q(net_cents__lt=0), name="payslip_negative"
             ),
+            models.Index(fields=["contract", "-created_at", "-id"], name="payslip_newest_first"),
         ]
         constraints = [
             ExclusionConstraint(

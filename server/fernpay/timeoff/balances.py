@@ -2,9 +2,11 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
+from django.db.models import Prefetch, QuerySet
+
 from fernpay.contracts.models import Contract
 from fernpay.timeoff.day_counts import count_days_by_year
-from fernpay.timeoff.models import ACTIVE_STATUSES, LeaveType, TimeOffStatus
+from fernpay.timeoff.models import ACTIVE_STATUSES, LeaveType, TimeOffRequest, TimeOffStatus
 
 
 @dataclass
@@ -17,6 +19,12 @@ class LeaveBalance:
     entitled_days: Decimal | None
     used_days: Decimal = Decimal(0)
     pending_days: Decimal = Decimal(0)
+
+
+def prefetch_balance_rows(contracts: QuerySet[Contract], *, first_year: int) -> QuerySet[Contract]:
+    """Prefetch what the balances of `first_year` and of later years are computed from."""
+    requests = TimeOffRequest.objects.filter(end_date__year__gte=first_year)
+    return contracts.prefetch_related("leave_entitlements", Prefetch("time_off_requests", requests))
 
 
 def get_entitled_days(*, contract: Contract, year: int) -> Decimal:

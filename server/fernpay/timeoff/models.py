@@ -52,6 +52,7 @@ class TimeOffRequest(BaseModel):
         verbose_name_plural = "time off"
         indexes = [
             models.Index(fields=["contract", "-start_date", "-id"], name="time_off_latest_first"),
+            models.Index(fields=["contract", "end_date"], name="time_off_balance_years"),
             models.Index(fields=["status", "start_date"], name="time_off_review_queue"),
         ]
         constraints = [

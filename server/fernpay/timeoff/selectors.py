@@ -2,13 +2,15 @@ from datetime import date
 
 from django.db.models import QuerySet
 
-from fernpay.timeoff.balances import LeaveBalance, compute_balances
+from fernpay.contracts.selectors import list_contract_ids
+from fernpay.timeoff.balances import LeaveBalance, compute_balances, prefetch_balance_rows
 from fernpay.timeoff.models import ACTIVE_STATUSES, TimeOffRequest
 from fernpay.users.models import User
 
 
 def list_worker_requests(*, user: User) -> QuerySet[TimeOffRequest]:
-    return TimeOffRequest.objects.filter(contract__user=user).select_related("contract__employer")
+    requests = TimeOffRequest.objects.filter(contract__in=list_contract_ids(user=user))
+    return requests.select_related("contract__employer")
 
 
 def list_active_requests(*, start_date: date, end_date: date) -> QuerySet[TimeOffRequest]:
@@ -24,7 +26,7 @@ def list_worker_balances(*, user: User) -> list[LeaveBalance]:
     contracts = user.contracts.filter(signed_at__isnull=False).order_by("-start_date")
     return [
         balance
-        for contract in contracts.prefetch_related("leave_entitlements", "time_off_requests")
+        for contract in prefetch_balance_rows(contracts, first_year=current_year - 1)
         for year in (current_year, current_year + 1, current_year - 1)
         for balance in compute_balances(contract=contract, year=year).values()
     ]

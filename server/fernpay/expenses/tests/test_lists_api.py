@@ -38,7 +38,7 @@ def test_list_omits_other_workers(api_client):
 def test_query_count_is_constant(api_client, contract, django_assert_num_queries, path):
     ExpenseFactory.create_batch(5, contract=contract, status=ExpenseStatus.APPROVED)
 
-    with django_assert_num_queries(3):
+    with django_assert_num_queries(4):
         api_client.get(path)
 
 

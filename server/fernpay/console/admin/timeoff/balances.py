@@ -14,7 +14,12 @@ from fernpay.core.consoles.admin import ActionResult
 from fernpay.core.consoles.display import build_column
 from fernpay.core.consoles.forms import ActionForm
 from fernpay.core.consoles.sections import Section, Table
-from fernpay.timeoff.balances import compute_balances, compute_remaining_days, get_entitled_days
+from fernpay.timeoff.balances import (
+    compute_balances,
+    compute_remaining_days,
+    get_entitled_days,
+    prefetch_balance_rows,
+)
 from fernpay.timeoff.day_counts import HALF_DAY, format_days
 from fernpay.timeoff.models import LeaveContract, LeaveType
 from fernpay.timeoff.services.entitlements import set_entitlement
@@ -75,13 +80,13 @@ class LeaveBalanceAdmin(EmployerScopedAdmin):
         return format_days(compute_remaining_days(contract=contract, year=get_current_year()))
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Any]:
-        return (
+        contracts = (
             super()
             .get_queryset(request)
             .filter(signed_at__isnull=False)
             .exclude(end_date__year__lt=get_current_year())
-            .prefetch_related("leave_entitlements", "time_off_requests")
         )
+        return prefetch_balance_rows(contracts, first_year=get_current_year() - 1)
 
     def get_sections(self, request: HttpRequest, contract: Contract) -> list[Section]:
         years = [year for year, _ in list_year_choices() if year >= contract.start_date.year]
