@@ -26,6 +26,14 @@ def test_transfer_moves_balance():
     assert (get_balances(sender), get_balances(recipient)) == ((700, 0), (300, 0))
 
 
+def test_balance_beyond_float_precision_stays_exact():
+    sender = create_worker(balance_cents=2**53 + 2)
+
+    post_transfers([build_transfer(sender, create_worker(), 1)])
+
+    assert get_balances(sender) == (2**53 + 1, 0)
+
+
 def test_overdrawn_batch_posts_nothing():
     sender, recipient = create_worker(balance_cents=1000), create_worker()
     transfers = [build_transfer(sender, recipient, 600), build_transfer(sender, recipient, 600)]

@@ -28,6 +28,14 @@ def test_used_days_are_approved_plus_pending_days(api_client, contract):
     assert (balance["entitledDays"], balance["usedDays"], balance["pendingDays"]) == (20, 2, 1)
 
 
+def test_previous_year_includes_leave_that_began_before_it(api_client, contract):
+    TimeOffRequestFactory(
+        contract=contract, start_date=date(2025, 12, 31), end_date=date(2026, 1, 2)
+    )
+
+    assert get_annual_balances(api_client)[2026]["usedDays"] == 2
+
+
 def test_pending_days_count_against_the_cap(post_time_off, worker):
     ContractFactory(user=worker, annual_leave_days=3)
     post_time_off("2027-03-08", "2027-03-09")
