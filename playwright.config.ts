@@ -30,6 +30,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'benchmark', testMatch: '*.benchmark.ts', timeout: 600_000 },
     {
       name: 'screenshots',
       testMatch: '*.screenshots.ts',
