@@ -6,10 +6,13 @@ import { getGoogleClientId } from '@/services/native/googleSignIn';
 
 import { promptDeviceAuthenticationService } from './deviceAuthentication';
 import { testLoginService } from './googleSignIn';
+import { browserPushService } from './push';
 
 /** The real capabilities, except Google without a client ID and biometrics in a simulator. */
 export const phoneServices: Services = {
   ...nativeServices,
+  // The development server sends no push, so Expo is not asked for a token.
+  push: { ...nativeServices.push, getToken: browserPushService.getToken },
   ...(!getGoogleClientId() && { googleSignIn: testLoginService }),
   ...(!isDevice && { deviceAuthentication: promptDeviceAuthenticationService }),
 };
