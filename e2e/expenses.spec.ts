@@ -6,7 +6,6 @@ import {
   getButton,
   getFact,
   getText,
-  openTab,
   postDevTool,
   pressButton,
   selectOption,
