@@ -87,6 +87,7 @@ describe('reveal', () => {
 
     await pressControl('tab', 'Home');
 
+    await screen.findByText('No transactions yet');
     expect(screen.queryByText(FORMATTED_NUMBER, { includeHiddenElements: true })).toBeNull();
   });
 
