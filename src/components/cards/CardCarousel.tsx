@@ -38,6 +38,13 @@ export function CardCarousel({ selectedKind, onSelect, renderTile }: CardCarouse
     scrollView.current?.scrollTo({ x: kind === 'virtual' ? 0 : maxOffset, animated });
   }
 
+  /** Only the offset of the second tile depends on the layout. */
+  function restoreOffset(): void {
+    if (selectedKind === 'physical') {
+      scrollToKind(selectedKind, { animated: false });
+    }
+  }
+
   function selectNearestTile({ nativeEvent }: { nativeEvent: NativeScrollEvent }): void {
     // A screen that is covered by another has no layout, and reports an offset of 0.
     if (isFocused) {
@@ -56,7 +63,7 @@ export function CardCarousel({ selectedKind, onSelect, renderTile }: CardCarouse
       snapToInterval={maxOffset}
       scrollEventThrottle={32}
       onScroll={selectNearestTile}
-      onContentSizeChange={() => scrollToKind(selectedKind, { animated: false })}
+      onContentSizeChange={restoreOffset}
       style={styles.carousel}
     >
       {KINDS.map((kind) => (
