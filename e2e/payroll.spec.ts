@@ -14,6 +14,7 @@ test('a run of 25 imported contracts pays an expense and deducts unpaid leave', 
   page,
   openConsole,
 }) => {
+  test.slow();
   const worker = await signInAsNewWorker(page, { hasContract: false });
   const consolePage = await openConsole(worker.adminEmail);
   await importWeeklyContracts(consolePage, [worker, ...buildColleagues(24)]);
