@@ -6,6 +6,7 @@ from pathlib import Path
 from urllib.parse import urlsplit
 
 import environ
+from botocore.config import Config
 from cryptography.fernet import Fernet
 from django.core.exceptions import ImproperlyConfigured
 
@@ -64,6 +65,8 @@ CHANNEL_LAYERS = {
 AWS_STORAGE_BUCKET_NAME = read_variable("S3_BUCKET", default="")
 AWS_S3_ENDPOINT_URL = read_variable("S3_ENDPOINT_URL", default="") or None
 AWS_S3_FILE_OVERWRITE = False
+# A request holds its database connection while it waits for S3, by default for up to 5 minutes.
+AWS_S3_CLIENT_CONFIG = Config(connect_timeout=3, read_timeout=5, retries={"total_max_attempts": 2})
 STORAGES = {
     "default": {"BACKEND": "storages.backends.s3.S3Storage"},
     "staticfiles": {"BACKEND": "whitenoise.storage.CompressedManifestStaticFilesStorage"},
