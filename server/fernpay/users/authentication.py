@@ -34,7 +34,7 @@ def find_session(session_token: str) -> DeviceSession | None:
     """Return the session of `session_token`, or None if it is invalid, expired or revoked."""
     # simplejwt's own settings hold one key, so rotating SECRET_KEY would sign every worker out.
     for signing_key in [settings.SECRET_KEY, *settings.SECRET_KEY_FALLBACKS]:
-        backend = TokenBackend(api_settings.ALGORITHM, signing_key)
+        backend = TokenBackend(api_settings.ALGORITHM, cast(str, signing_key))
         try:
             session_id = backend.decode(cast(Any, session_token))[SESSION_ID_CLAIM]
         except TokenBackendError:
