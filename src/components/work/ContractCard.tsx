@@ -13,11 +13,14 @@ import { formatAmount } from '@/utils/money';
 
 import { ContractRow } from './ContractRow';
 
+const MAX_LARGE_AMOUNT_LENGTH = 16;
+
 /** An active contract with its monthly total. */
 export function ContractCard({ contract }: { contract: Contract }): ReactNode {
   const { t } = useTranslation('work');
   const styles = useStyles();
   const navigation = useNavigation();
+  const total = formatAmount(contract.employment.totalMonthly, contract.payCurrency);
   return (
     <Surface gap="none" style={styles.card}>
       <ContractRow contract={contract} />
@@ -33,8 +36,8 @@ export function ContractCard({ contract }: { contract: Contract }): ReactNode {
               <Typography variant="caption" color="textSecondary">
                 {t('pay.total')}
               </Typography>
-              <Typography variant="amount">
-                {formatAmount(contract.employment.totalMonthly, contract.payCurrency)}
+              <Typography variant={total.length > MAX_LARGE_AMOUNT_LENGTH ? 'name' : 'amount'}>
+                {total}
               </Typography>
             </Stack>
           )}

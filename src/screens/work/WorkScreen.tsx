@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useContracts } from '@/api/contracts.api';
+import { useEarnings } from '@/api/documents.api';
 import type { Contract } from '@/api/generated';
 import { useLatestPolicy } from '@/api/insurance.api';
+import { useLeaveBalances, useTimeOffRequests } from '@/api/timeOff.api';
 import { DocumentRows } from '@/components/documents/DocumentRows';
 import { InsuranceTile } from '@/components/insurance/InsuranceTile';
 import { TimeOffTile } from '@/components/timeOff/TimeOffTile';
@@ -26,14 +28,19 @@ export function WorkScreen(): ReactNode {
   const { t } = useTranslation(['work', 'common']);
   const navigation = useNavigation();
   const contracts = useContracts();
-  const policy = useLatestPolicy();
+  const summaryQueries = [
+    useLatestPolicy(),
+    useLeaveBalances(),
+    useTimeOffRequests(),
+    useEarnings(),
+  ];
   // The list is latest first, and the latest contract may not have begun.
   const activeContract = contracts.data?.findLast(({ status }) => status === 'active');
   const hasOffer = contracts.data?.some(({ status }) => status === 'pending_signature');
   return (
     <ScrollScreen
       header={<TabHeader title={t('common:tabs.Work')} />}
-      queries={[contracts, policy]}
+      queries={[contracts, ...summaryQueries]}
     >
       <QueryContent query={contracts} skeleton={<SkeletonBlock height={166} />}>
         {(data) => <CurrentContracts contracts={data} />}
