@@ -4,7 +4,7 @@ from celery import shared_task
 from django.db import transaction
 
 from fernpay.core.background import enqueue_on_commit
-from fernpay.payroll.services import credits, processing
+from fernpay.payroll.services import held_pay, processing
 
 
 @shared_task
@@ -22,5 +22,4 @@ def resume_payroll_runs() -> None:
 
 @shared_task
 def release_held_pay() -> None:
-    """Credit the pay of workers who signed in after their payroll run."""
-    credits.release_held_pay()
+    held_pay.release_held_pay()

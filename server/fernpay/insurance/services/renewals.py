@@ -3,6 +3,7 @@ from datetime import date
 from django.db import transaction
 from django.utils import timezone
 
+from fernpay.core.background import process_each
 from fernpay.core.dates import ONE_DAY, format_date, get_month_end
 from fernpay.core.money import format_money
 from fernpay.insurance.eligibility import CHILD_AGE_LIMIT, is_eligible
@@ -16,9 +17,12 @@ def settle_due_policies() -> None:
     # No time zone is more than a day ahead of UTC.
     latest_date = timezone.localdate() + ONE_DAY
     candidates = Policy.objects.filter(is_open=True, renews_on__lte=latest_date)
-    for policy in candidates.select_related("user"):
-        if policy.renews_on <= policy.user.get_today():
-            settle_policy(policy=policy)
+    process_each(candidates.select_related("user"), _settle_policy_if_due)
+
+
+def _settle_policy_if_due(policy: Policy) -> None:
+    if policy.renews_on <= policy.user.get_today():
+        settle_policy(policy=policy)
 
 
 def lock_policy(policy: Policy) -> None:

@@ -11,6 +11,7 @@ from fernpay.insurance.tasks import renew_policies
 from fernpay.insurance.tests.factories import create_policy, list_amounts
 from fernpay.ledger.tests.factories import credit_wallet, get_balances
 from fernpay.ledger.verification import find_balance_mismatches
+from fernpay.users.models import User
 
 
 def test_first_renewal_refunds_days_before_purchase_then_debits(set_date, renew_on):
@@ -47,6 +48,15 @@ def test_concurrent_tasks_renew_once(set_date):
     set_date("2027-02-01")
 
     run_concurrently([renew_policies] * 4)
+
+    assert list_amounts(policy.user) == [-14_000, -14_000]
+
+
+def test_failing_policy_does_not_stop_other_renewals(renew_on):
+    User.objects.filter(id=create_policy().user_id).update(time_zone="Invalid/Zone")
+    policy = create_policy()
+
+    renew_on("2027-02-01")
 
     assert list_amounts(policy.user) == [-14_000, -14_000]
 

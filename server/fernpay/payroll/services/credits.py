@@ -1,16 +1,11 @@
 from collections.abc import Sequence
 
-from django.db import transaction
-
 from fernpay.core.money import format_money
 from fernpay.ledger.models import Transaction, TransactionStatus, TransactionType, Transfer, Wallet
-from fernpay.ledger.services import create_transactions, post_transfers
+from fernpay.ledger.services import create_transactions
 from fernpay.notifications.models import Category, Notification, Resource
 from fernpay.notifications.services import notify
 from fernpay.payroll.models import Payslip
-from fernpay.payroll.selectors import get_held_payslips
-
-RELEASE_BATCH_SIZE = 2000
 
 
 def record_credits(payslips: Sequence[Payslip]) -> list[Transfer]:
@@ -51,21 +46,6 @@ def record_credits(payslips: Sequence[Payslip]) -> list[Transfer]:
     create_transactions(credits)
     notify(*notifications)
     return transfers
-
-
-@transaction.atomic
-def release_held_pay() -> None:
-    """Credit the held payslips of workers who have signed in since their run."""
-    payslips = list(
-        get_held_payslips()
-        .filter(contract__user__isnull=False)
-        .select_related("contract", "run__employer")
-        .select_for_update(of=["self"], skip_locked=True)
-        .order_by("created_at")[:RELEASE_BATCH_SIZE]
-    )
-    transfers = record_credits(payslips)
-    Payslip.objects.bulk_update(payslips, ["transaction"])
-    post_transfers(transfers)
 
 
 def _build_notification(payslip: Payslip, wallet: Wallet) -> Notification:

@@ -4,6 +4,7 @@ from fernpay.contracts.services.linking import confirm_email
 from fernpay.contracts.tests.factories import ContractFactory
 from fernpay.core.tests.assertions import raises_domain_error
 from fernpay.core.tests.concurrency import run_concurrently
+from fernpay.ledger.models import LedgerAccount
 from fernpay.ledger.tests.factories import create_worker, get_balances
 from fernpay.payroll.selectors import get_held_cents
 from fernpay.payroll.tasks import release_held_pay
@@ -60,6 +61,18 @@ def test_every_held_payslip_is_credited_after_sign_in(employer):
 
     assert get_balances(worker) == (600_000, 0)
     assert get_held_cents(employer=employer) == 0
+
+
+def test_failure_for_one_employer_does_not_delay_the_pay_of_another(employer):
+    failing_employer = ContractFactory(user=None, email=EMAIL).employer
+    run_payroll(failing_employer)
+    run_payroll(employer)
+    LedgerAccount.objects.filter(id=failing_employer.funding_account_id).update(balance_cents=0)
+    worker = sign_in_worker()
+
+    release_held_pay()
+
+    assert get_balances(worker) == (300_000, 0)
 
 
 @pytest.mark.django_db(transaction=True)
