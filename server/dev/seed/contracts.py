@@ -12,8 +12,10 @@ from fernpay.contracts.models import (
     Employer,
     PayFrequency,
 )
-from fernpay.contracts.services.contracts import ContractTerms, add_allowance, create_contract
+from fernpay.contracts.services.contracts import create_contract
 from fernpay.contracts.services.employers import create_employer
+from fernpay.contracts.services.pay_changes import add_allowance
+from fernpay.contracts.terms import ContractTerms
 from fernpay.core.dates import ONE_DAY
 from fernpay.users.models import User
 

@@ -14,8 +14,10 @@ from fernpay.contracts.models import (
     Employer,
     PayFrequency,
 )
-from fernpay.contracts.services.contracts import ContractTerms, add_allowance, create_contract
+from fernpay.contracts.services.contracts import create_contract
 from fernpay.contracts.services.employers import create_employer, record_deposit
+from fernpay.contracts.services.pay_changes import add_allowance
+from fernpay.contracts.terms import ContractTerms
 from fernpay.users.models import StaffUser, User
 
 HISTORY_MONTH_COUNT = 12

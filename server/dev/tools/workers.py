@@ -13,8 +13,9 @@ from rest_framework.views import APIView
 
 from dev.accounts import WORKER_ACCOUNTS, WorkerAccount, register_worker
 from fernpay.contracts.models import ContractType, Employer, PayFrequency
-from fernpay.contracts.services.contracts import ContractTerms, create_contract
+from fernpay.contracts.services.contracts import create_contract
 from fernpay.contracts.services.employers import add_employer_admin, create_employer, record_deposit
+from fernpay.contracts.terms import ContractTerms
 from fernpay.core.serializer_fields import CountryField, TimeZoneField
 from fernpay.core.serializers import CamelCaseSerializer, validate_input
 from fernpay.ledger.models import Transaction, TransactionStatus, TransactionType, Transfer

@@ -1,20 +1,19 @@
 """The input rules of a contract, shared by the form and the import."""
 
 from datetime import date
+from decimal import Decimal
 from typing import Any
 
 from django import forms
 from django.core.validators import MaxValueValidator, MinValueValidator, RegexValidator
 
 from fernpay.contracts.models import ContractType, PayFrequency
-from fernpay.contracts.services.contracts import (
-    DEFAULT_ANNUAL_LEAVE_DAYS,
-    ContractTerms,
-    validate_terms,
-)
+from fernpay.contracts.terms import DEFAULT_ANNUAL_LEAVE_DAYS, ContractTerms, validate_terms
 from fernpay.core.amount_parser import parse_amount
 from fernpay.core.currencies import USD, get_currencies
+from fernpay.timeoff.day_counts import HALF_DAY
 
+MAX_WORKING_DAYS_PER_YEAR = 262
 TEXT_VALIDATORS = [
     RegexValidator(r"[\x01-\x1f\x7f]", "Remove the hidden control characters.", inverse_match=True)
 ]
@@ -22,6 +21,21 @@ DATE_VALIDATORS = [
     MinValueValidator(date(1970, 1, 1), "Check the year."),
     MaxValueValidator(date(2099, 12, 31), "Check the year."),
 ]
+
+
+class AnnualLeaveField(forms.DecimalField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(step_size=HALF_DAY, **kwargs)
+
+    def validate(self, value: Decimal) -> None:
+        """Check the range before the step validator, which raises ValueError for 1e999."""
+        super().validate(value)
+        if not 0 <= value <= MAX_WORKING_DAYS_PER_YEAR:
+            raise forms.ValidationError(f"Enter 0 to {MAX_WORKING_DAYS_PER_YEAR} days.")
+
+    def clean(self, value: Any) -> Decimal:
+        days: Decimal = super().clean(value)
+        return round(days, 1)
 
 
 class TermsForm(forms.Form):
@@ -55,9 +69,7 @@ class TermsForm(forms.Form):
         choices=PayFrequency.choices,
         error_messages={"invalid_choice": "Use monthly, biweekly or weekly."},
     )
-    annual_leave_days = forms.DecimalField(
-        initial=DEFAULT_ANNUAL_LEAVE_DAYS, min_value=0, max_value=260, step_size=0.5
-    )
+    annual_leave_days = AnnualLeaveField(initial=DEFAULT_ANNUAL_LEAVE_DAYS)
 
 
 def build_terms(values: dict[str, Any], *, group_separator: str = ",") -> ContractTerms:
@@ -77,7 +89,7 @@ def build_terms(values: dict[str, Any], *, group_separator: str = ",") -> Contra
         ),
         pay_currency=values["pay_currency"],
         pay_frequency=values["pay_frequency"],
-        annual_leave_days=round(values["annual_leave_days"], 1),
+        annual_leave_days=values["annual_leave_days"],
     )
     validate_terms(terms)
     return terms

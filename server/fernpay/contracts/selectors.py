@@ -3,9 +3,11 @@ from uuid import UUID
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 
-from fernpay.contracts.models import Contract
+from fernpay.contracts.models import Contract, ContractStatus
 from fernpay.core.errors import DomainError
 from fernpay.users.models import User
+
+OPEN_STATUSES = (ContractStatus.PENDING_SIGNATURE, ContractStatus.ACTIVE)
 
 
 def is_awaiting_invitation(*, user: User) -> bool:

@@ -5,7 +5,7 @@ from django.db import models
 from django.db.models import Sum
 
 from fernpay.contracts.models import Contract
-from fernpay.contracts.services.revisions import OPEN_STATUSES
+from fernpay.contracts.selectors import OPEN_STATUSES
 from fernpay.core.money import format_money
 from fernpay.expenses.models import Expense, ExpenseStatus
 from fernpay.ledger.accounts import get_wallet

@@ -9,7 +9,7 @@ from django.core.exceptions import ValidationError
 from fernpay.console.contract_import.dates import find_date_orders, parse_date
 from fernpay.console.contract_terms import TermsForm, build_terms
 from fernpay.contracts.models import ContractType, PayFrequency
-from fernpay.contracts.services.contracts import DEFAULT_ANNUAL_LEAVE_DAYS, ContractTerms
+from fernpay.contracts.terms import DEFAULT_ANNUAL_LEAVE_DAYS, ContractTerms
 from fernpay.core.errors import DomainError
 from fernpay.core.spreadsheets import Row, read_table, to_match_key
 

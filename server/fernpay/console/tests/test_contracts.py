@@ -63,6 +63,23 @@ def test_form_submitted_twice_adds_one_contract(console_client, employer):
     assert employer.contracts.count() == 1
 
 
+def test_same_person_entered_twice_is_refused(console_client):
+    submit_action(console_client, get_url("add_contract"), **TERMS)
+
+    response = submit_action(console_client, get_url("add_contract"), **TERMS)
+
+    assert "zoe@example.com already has a contract as Designer" in response.text
+
+
+@pytest.mark.parametrize("day_count", ["-1", "20.25", "263", "1e999"])
+def test_invalid_annual_leave_is_shown_on_its_field(console_client, day_count):
+    values = TERMS | {"annual_leave_days": day_count}
+
+    response = submit_action(console_client, get_url("add_contract"), **values)
+
+    assert list(response.context["form"].errors) == ["annual_leave_days"]
+
+
 def test_violated_rule_is_shown_on_its_field(console_client):
     response = submit_action(console_client, get_url("add_contract"), **TERMS | {"type": "fixed"})
 

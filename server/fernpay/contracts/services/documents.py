@@ -15,7 +15,8 @@ from pypdf.errors import FileNotDecryptedError
 
 from fernpay.contracts.models import Contract
 from fernpay.contracts.notices import notify_worker
-from fernpay.contracts.services.revisions import discard_document, lock_contract, start_revision
+from fernpay.contracts.services.locks import lock_contract
+from fernpay.contracts.services.revisions import discard_document, start_revision
 from fernpay.core.errors import DomainError
 from fernpay.core.pdf import render_pdf
 

@@ -1,27 +1,14 @@
-"""The steps that every change to a contract shares."""
+"""A revision identifies the terms and the document that a worker reads and signs."""
 
 from http import HTTPStatus
 
 from django.core.files.storage import default_storage
 from django.db import transaction
 
-from fernpay.contracts.models import Contract, ContractStatus
+from fernpay.contracts.models import Contract
 from fernpay.core.errors import DomainError
 from fernpay.notifications.models import Resource
 from fernpay.notifications.services import announce_changes
-
-OPEN_STATUSES = (ContractStatus.PENDING_SIGNATURE, ContractStatus.ACTIVE)
-
-
-def lock_contract(contract: Contract) -> None:
-    """Lock the row of `contract` and reload the instance."""
-    contract.refresh_from_db(from_queryset=Contract.objects.select_for_update(no_key=True))
-
-
-def lock_open_contract(contract: Contract) -> None:
-    lock_contract(contract)
-    if contract.status not in OPEN_STATUSES:
-        raise DomainError("contract_closed", "This contract is over and can’t be changed.")
 
 
 def start_revision(contract: Contract) -> None:

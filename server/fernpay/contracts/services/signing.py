@@ -5,7 +5,8 @@ from django.utils import timezone
 
 from fernpay.contracts.models import Contract, ContractStatus
 from fernpay.contracts.notices import notify_worker
-from fernpay.contracts.services.revisions import check_revision, lock_contract
+from fernpay.contracts.services.locks import lock_contract
+from fernpay.contracts.services.revisions import check_revision
 from fernpay.core.errors import DomainError
 
 

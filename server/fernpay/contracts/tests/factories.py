@@ -14,6 +14,7 @@ from fernpay.contracts.models import (
     EmployerMembership,
     PayFrequency,
 )
+from fernpay.contracts.terms import ContractTerms
 from fernpay.ledger.accounts import create_funding_account
 from fernpay.ledger.tests.factories import create_worker
 from fernpay.users.tests.factories import StaffUserFactory
@@ -73,3 +74,17 @@ class AllowanceFactory(DjangoModelFactory):
     amount_minor = 15_000
     frequency = AllowanceFrequency.MONTHLY
     start_date = factory.SelfAttribute("contract.start_date")
+
+
+class TermsFactory(factory.Factory):
+    class Meta:
+        model = ContractTerms
+
+    email = "linh@example.com"
+    full_name = "Linh Nguyễn"
+    role = "Data engineer"
+    type = ContractType.ONGOING
+    start_date = date(2027, 3, 1)
+    base_salary_minor = 300_000
+    pay_currency = "USD"
+    pay_frequency = PayFrequency.MONTHLY

@@ -5,8 +5,8 @@ from django.core.files.storage import default_storage
 from pypdf import PdfReader, PdfWriter
 
 from fernpay.contracts.models import Contract
-from fernpay.contracts.services.contracts import add_allowance
 from fernpay.contracts.services.documents import MAX_DOCUMENT_BYTES, attach_document, read_document
+from fernpay.contracts.services.pay_changes import add_allowance
 from fernpay.contracts.services.signing import sign_contract
 from fernpay.contracts.tests.factories import OfferFactory
 from fernpay.core.errors import DomainError

@@ -2,7 +2,7 @@ from datetime import date
 
 import pytest
 
-from fernpay.contracts.services.contracts import add_allowance, change_salary, end_allowance
+from fernpay.contracts.services.pay_changes import add_allowance, change_salary, end_allowance
 from fernpay.contracts.tests.factories import AllowanceFactory, ContractFactory, OfferFactory
 from fernpay.core.tests.assertions import raises_domain_error
 

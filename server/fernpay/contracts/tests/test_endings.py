@@ -30,6 +30,16 @@ def test_contract_ends_after_last_day_in_time_zone_of_worker(time_zone, expected
     assert contract.status == expected
 
 
+def test_failing_contract_does_not_stop_other_endings():
+    ContractFactory(user=create_worker(time_zone="Invalid/Zone"), end_date=date(2027, 2, 28))
+    contract = ContractFactory(end_date=date(2027, 2, 28))
+
+    end_expired_contracts()
+
+    contract.refresh_from_db()
+    assert contract.status == "ended"
+
+
 def test_late_task_run_twice_notifies_once(worker):
     ContractFactory(user=worker, end_date=date(2027, 2, 28))
 

@@ -1,31 +1,23 @@
-from datetime import date
 from smtplib import SMTPRecipientsRefused, SMTPServerDisconnected
 from unittest.mock import patch
 
 import pytest
 
 from fernpay.contracts.models import Contract
-from fernpay.contracts.services.contracts import ContractTerms, create_contract, resend_invitation
+from fernpay.contracts.services.contracts import create_contract, resend_invitation
 from fernpay.contracts.services.endings import terminate_contract
 from fernpay.contracts.tasks import send_pending_invitations
+from fernpay.contracts.tests.factories import TermsFactory
 from fernpay.core.tests.assertions import raises_domain_error
 from fernpay.ledger.tests.factories import create_worker
 
 SEND_MESSAGES_PATH = "django.core.mail.backends.locmem.EmailBackend.send_messages"
 
 
-def invite_worker(employer, email="new@example.com"):
-    terms = ContractTerms(
-        email=email,
-        full_name="Linh Nguyễn",
-        role="Engineer",
-        type="ongoing",
-        start_date=date(2027, 3, 1),
-        base_salary_minor=300_000,
-        pay_currency="USD",
-        pay_frequency="monthly",
+def invite_worker(employer, email="new@example.com", **overrides):
+    return create_contract(
+        employer=employer, terms=TermsFactory(email=email, **overrides), is_signed_elsewhere=False
     )
-    return create_contract(employer=employer, terms=terms, is_signed_elsewhere=False)
 
 
 def test_unknown_address_is_mailed_once(employer, mailoutbox):
@@ -57,7 +49,7 @@ def test_invitation_stays_pending_while_mail_server_is_down(employer):
 
 def test_refused_address_does_not_block_queue(employer):
     refusal = SMTPRecipientsRefused({"mistyped@example.com": (550, b"No such user")})
-    invite_worker(employer, "mistyped@example.com")
+    invite_worker(employer, "mistyped@example.com", full_name="Ken Sato")
     invite_worker(employer)
 
     with patch(SEND_MESSAGES_PATH, side_effect=[refusal, 1]):

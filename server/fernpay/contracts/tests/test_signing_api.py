@@ -4,8 +4,8 @@ import pytest
 from django.db import DatabaseError
 
 from fernpay.contracts.models import Contract
-from fernpay.contracts.services.contracts import change_salary
 from fernpay.contracts.services.endings import terminate_contract
+from fernpay.contracts.services.pay_changes import change_salary
 from fernpay.contracts.tests.factories import OfferFactory
 
 

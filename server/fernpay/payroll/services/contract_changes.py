@@ -5,11 +5,11 @@ from datetime import date
 from django.db import transaction
 
 from fernpay.contracts.models import Allowance, AllowanceFrequency, Contract, SalaryChange
-from fernpay.contracts.services import contracts, endings
-from fernpay.core.dates import ONE_DAY, format_date
+from fernpay.contracts.services import endings, pay_changes
+from fernpay.core.dates import format_date
 from fernpay.core.errors import DomainError
 from fernpay.payroll.selectors import get_paid_through_date
-from fernpay.payroll.services.locking import lock_payroll
+from fernpay.payroll.services.locks import lock_payroll
 
 
 class PeriodPaidError(DomainError):
@@ -27,25 +27,18 @@ def change_salary(
     *, contract: Contract, effective_date: date, base_salary_minor: int
 ) -> SalaryChange:
     _check_first_day(contract, effective_date, field="effective_date")
-    return contracts.change_salary(
+    return pay_changes.change_salary(
         contract=contract, effective_date=effective_date, base_salary_minor=base_salary_minor
     )
 
 
 @transaction.atomic
 def add_allowance(
-    *,
-    contract: Contract,
-    name: str,
-    amount_minor: int,
-    frequency: str,
-    start_date: date | None = None,
+    *, contract: Contract, name: str, amount_minor: int, frequency: str, start_date: date
 ) -> Allowance:
-    """Add an allowance. A monthly one starts by default on `get_default_allowance_start`."""
     if frequency == AllowanceFrequency.MONTHLY:
-        start_date = start_date or get_default_allowance_start(contract=contract)
         _check_first_day(contract, start_date, field="start_date")
-    return contracts.add_allowance(
+    return pay_changes.add_allowance(
         contract=contract,
         name=name,
         amount_minor=amount_minor,
@@ -54,17 +47,10 @@ def add_allowance(
     )
 
 
-def get_default_allowance_start(*, contract: Contract) -> date:
-    """Return the start of the current pay period, or of the next if the current one is paid."""
-    start_date = contracts.get_default_allowance_start(contract=contract)
-    paid_through_date = get_paid_through_date(contract=contract)
-    return max(start_date, paid_through_date + ONE_DAY) if paid_through_date else start_date
-
-
 @transaction.atomic
 def end_allowance(*, allowance: Allowance, end_date: date) -> None:
     _check_last_day(allowance.contract, end_date)
-    contracts.end_allowance(allowance=allowance, end_date=end_date)
+    pay_changes.end_allowance(allowance=allowance, end_date=end_date)
 
 
 @transaction.atomic

@@ -3,7 +3,7 @@ from django.db import transaction
 from fernpay.contracts.models import Contract
 from fernpay.core.errors import DomainError
 from fernpay.payroll.models import OneOffKind, OneOffPayment
-from fernpay.payroll.services.locking import lock_payroll
+from fernpay.payroll.services.locks import lock_payroll
 
 
 def add_milestone(*, contract: Contract, description: str, amount_minor: int) -> OneOffPayment:

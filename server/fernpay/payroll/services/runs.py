@@ -12,7 +12,7 @@ from fernpay.core.errors import DomainError
 from fernpay.payroll.errors import FundingShortError, PreviewOutdatedError
 from fernpay.payroll.models import PayrollRun, RunKind, RunStatus
 from fernpay.payroll.selectors import get_available_funding_cents
-from fernpay.payroll.services.locking import lock_payroll
+from fernpay.payroll.services.locks import lock_payroll
 from fernpay.payroll.tasks import process_payroll_run
 
 

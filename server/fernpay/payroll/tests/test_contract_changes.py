@@ -55,8 +55,10 @@ def test_allowance_cannot_start_on_a_paid_day(paid_contract):
         add_allowance(contract=paid_contract, start_date=date(2027, 5, 31), **MONTHLY_ALLOWANCE)
 
 
-def test_allowance_starts_by_default_after_the_last_paid_day(paid_contract):
-    allowance = add_allowance(contract=paid_contract, **MONTHLY_ALLOWANCE)
+def test_allowance_can_start_after_the_last_paid_day(paid_contract):
+    allowance = add_allowance(
+        contract=paid_contract, start_date=date(2027, 6, 1), **MONTHLY_ALLOWANCE
+    )
 
     assert allowance.start_date == date(2027, 6, 1)
 

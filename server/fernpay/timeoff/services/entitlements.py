@@ -3,7 +3,7 @@ from decimal import Decimal
 from django.db import transaction
 
 from fernpay.contracts.models import Contract
-from fernpay.contracts.services.revisions import lock_contract
+from fernpay.contracts.services.locks import lock_contract
 from fernpay.core.errors import DomainError
 from fernpay.notifications.models import Category, Notification, Resource
 from fernpay.notifications.services import notify

@@ -1,4 +1,4 @@
-from fernpay.contracts.services.revisions import lock_contract
+from fernpay.contracts.services.locks import lock_contract
 from fernpay.timeoff.models import TimeOffRequest
 
 

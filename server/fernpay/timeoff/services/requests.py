@@ -11,7 +11,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from fernpay.contracts.selectors import resolve_signed_contract
-from fernpay.contracts.services.revisions import lock_contract
+from fernpay.contracts.services.locks import lock_contract
 from fernpay.core.dates import format_date
 from fernpay.core.errors import DomainError
 from fernpay.timeoff.balances import compute_remaining_days

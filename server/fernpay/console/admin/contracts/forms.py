@@ -6,7 +6,7 @@ from django import forms
 from fernpay.console.contract_terms import DATE_VALIDATORS, TermsForm
 from fernpay.contracts.models import AllowanceFrequency, Contract
 from fernpay.contracts.pay_calendar import get_contract_period
-from fernpay.contracts.services.contracts import get_default_allowance_start
+from fernpay.contracts.services.pay_changes import get_default_allowance_start
 from fernpay.core.consoles.forms import ActionForm, clean_amount
 from fernpay.core.dates import ONE_DAY
 from fernpay.payroll.formatting import format_date_range

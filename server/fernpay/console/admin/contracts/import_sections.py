@@ -3,8 +3,8 @@ from collections.abc import Mapping, Sequence
 from fernpay.console.contract_import.parsing import CellError
 from fernpay.console.contract_import.services import select_new_terms
 from fernpay.contracts.models import ContractType, Employer, PayFrequency
-from fernpay.contracts.services.contracts import DEFAULT_ANNUAL_LEAVE_DAYS, ContractTerms
-from fernpay.contracts.services.revisions import OPEN_STATUSES
+from fernpay.contracts.selectors import OPEN_STATUSES
+from fernpay.contracts.terms import DEFAULT_ANNUAL_LEAVE_DAYS, ContractTerms
 from fernpay.core.consoles.display import render_money, render_with_caption
 from fernpay.core.consoles.sections import Figure, FigureRow, Link, Notice, Section, Table
 

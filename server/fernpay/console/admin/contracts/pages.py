@@ -13,7 +13,7 @@ from fernpay.console.admin.contracts.sections import (
 )
 from fernpay.console.site import console_site
 from fernpay.contracts.models import Contract, ContractStatus, ContractType
-from fernpay.contracts.services.revisions import OPEN_STATUSES
+from fernpay.contracts.selectors import OPEN_STATUSES
 from fernpay.core.consoles.display import build_status_column, render_money, render_with_caption
 from fernpay.core.consoles.sections import Section
 

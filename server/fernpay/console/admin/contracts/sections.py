@@ -11,7 +11,7 @@ from fernpay.contracts.models import (
     ContractType,
 )
 from fernpay.contracts.pay_calendar import get_next_payday, get_salary_minor
-from fernpay.contracts.services.revisions import OPEN_STATUSES
+from fernpay.contracts.selectors import OPEN_STATUSES
 from fernpay.core.consoles.display import (
     Tone,
     render_badge,

@@ -8,6 +8,7 @@ from django.utils import timezone
 from unfold.decorators import action
 from unfold.enums import ActionVariant
 
+from fernpay.console.contract_terms import AnnualLeaveField
 from fernpay.console.site import EmployerScopedAdmin, console_site
 from fernpay.contracts.models import Contract
 from fernpay.core.consoles.admin import ActionResult
@@ -20,11 +21,9 @@ from fernpay.timeoff.balances import (
     get_entitled_days,
     prefetch_balance_rows,
 )
-from fernpay.timeoff.day_counts import HALF_DAY, format_days
+from fernpay.timeoff.day_counts import format_days
 from fernpay.timeoff.models import LeaveContract, LeaveType
 from fernpay.timeoff.services.entitlements import set_entitlement
-
-MAX_WORKING_DAYS_PER_YEAR = 262
 
 
 def get_current_year() -> int:
@@ -39,13 +38,7 @@ class EntitlementForm(ActionForm):
     half_width_fields = ["year", "days"]
 
     year = forms.TypedChoiceField(choices=list_year_choices, coerce=int)
-    days = forms.DecimalField(
-        label="Days of annual leave",
-        min_value=0,
-        max_value=MAX_WORKING_DAYS_PER_YEAR,
-        decimal_places=1,
-        step_size=HALF_DAY,
-    )
+    days = AnnualLeaveField(label="Days of annual leave")
     covers_later_years = forms.BooleanField(
         label="Also apply to later years",
         help_text="Leave this off for days carried over, or for a part year.",
