@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Headline } from '@/components/ui/Headline';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { ListRow } from '@/components/ui/ListRow';
 import { Stack } from '@/components/ui/Stack';
 import { RowGroup } from '@/components/ui/Surface';
-import { Typography } from '@/components/ui/Typography';
 import { spacing } from '@/theme/metrics';
 
 const BENEFITS = [
@@ -20,12 +20,7 @@ export function AutoWithdrawIntro(): ReactNode {
     <>
       <Stack gap="sm" align="center" style={{ paddingVertical: spacing.lg }}>
         <IconCircle name="repeat" size={72} tone="success" />
-        <Typography role="heading" variant="title" align="center">
-          {t('intro.title')}
-        </Typography>
-        <Typography color="textSecondary" align="center">
-          {t('intro.message')}
-        </Typography>
+        <Headline title={t('intro.title')} message={t('intro.message')} />
       </Stack>
       <RowGroup>
         {BENEFITS.map(({ name, icon }) => (

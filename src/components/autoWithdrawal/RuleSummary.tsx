@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AutoWithdrawalRule } from '@/api/generated';
+import { FeatureCard } from '@/components/ui/FeatureCard';
 import { Notice } from '@/components/ui/Notice';
-import { Row, Stack } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { RowGroup } from '@/components/ui/Surface';
 import { Typography } from '@/components/ui/Typography';
 import { DestinationRow } from '@/components/withdrawals/DestinationRow';
-import { radii, spacing } from '@/theme/metrics';
-import { createThemedStyles } from '@/theme/useColors';
 import { formatCents } from '@/utils/money';
 
 import { PremiumNotice } from './PremiumNotice';
@@ -21,7 +20,6 @@ interface RuleSummaryProps {
 
 export function RuleSummary({ rule, nextPremiumCents }: RuleSummaryProps): ReactNode {
   const { t } = useTranslation('autoWithdrawal');
-  const styles = useStyles();
   const { destination, mode, percentage, fixedCents } = rule;
   const amountText = {
     all: t('rule.all'),
@@ -30,7 +28,7 @@ export function RuleSummary({ rule, nextPremiumCents }: RuleSummaryProps): React
   }[mode];
   return (
     <>
-      <Stack gap="xs" style={styles.card}>
+      <FeatureCard gap="xs">
         <Row wrap gap="sm" justify="space-between">
           <Typography color="onBrandSecondary">{t('rule.label')}</Typography>
           {destination?.verified ? (
@@ -42,7 +40,7 @@ export function RuleSummary({ rule, nextPremiumCents }: RuleSummaryProps): React
         <Typography variant="amount" color="onBrand">
           {amountText}
         </Typography>
-      </Stack>
+      </FeatureCard>
       {destination && (
         <RowGroup>
           <DestinationRow destination={destination} />
@@ -58,11 +56,3 @@ export function RuleSummary({ rule, nextPremiumCents }: RuleSummaryProps): React
     </>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  card: {
-    padding: spacing.lg + spacing.xs,
-    borderRadius: radii.featureCard,
-    backgroundColor: colors.brand,
-  },
-}));

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { FeatureCard } from '@/components/ui/FeatureCard';
 import { FernWatermark } from '@/components/ui/FernMark';
-import { Row, Stack } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { Typography } from '@/components/ui/Typography';
-import { radii, spacing } from '@/theme/metrics';
-import { createThemedStyles } from '@/theme/useColors';
 import { formatCents } from '@/utils/money';
 
 interface AmountCardProps {
@@ -16,9 +15,8 @@ interface AmountCardProps {
 }
 
 export function AmountCard({ label, amountCents, caption, children }: AmountCardProps): ReactNode {
-  const styles = useStyles();
   return (
-    <Stack accessible gap="xs" style={styles.card}>
+    <FeatureCard accessible gap="xs">
       <FernWatermark size={170} right={-24} top={-6} />
       <Typography variant="caption" color="onBrandSecondary">
         {label}
@@ -32,15 +30,6 @@ export function AmountCard({ label, amountCents, caption, children }: AmountCard
         </Typography>
         {children}
       </Row>
-    </Stack>
+    </FeatureCard>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  card: {
-    overflow: 'hidden',
-    padding: spacing.lg + spacing.xs,
-    borderRadius: radii.featureCard,
-    backgroundColor: colors.brand,
-  },
-}));

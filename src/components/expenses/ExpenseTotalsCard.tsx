@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Row, Stack } from '@/components/ui/Stack';
+import { Figure } from '@/components/ui/Figure';
+import { Row } from '@/components/ui/Stack';
 import { Surface } from '@/components/ui/Surface';
-import { Typography } from '@/components/ui/Typography';
 import type { ExpenseTotals } from '@/screens/expenses/expenseList';
 import type { ColorName } from '@/theme/colors';
 import { useColors } from '@/theme/useColors';
@@ -42,26 +42,6 @@ interface TotalProps {
 
 function Total({ label, amountCents, color }: TotalProps): ReactNode {
   const amount = formatCents(amountCents);
-  return (
-    <Stack
-      accessible
-      role="group"
-      aria-label={`${label}: ${amount}`}
-      fill
-      gap="none"
-      justify="space-between"
-    >
-      <Typography variant="caption" color="textSecondary">
-        {label}
-      </Typography>
-      <Typography
-        variant={amount.length > MAX_LARGE_AMOUNT_LENGTH ? 'name' : 'amount'}
-        color={color}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        {amount}
-      </Typography>
-    </Stack>
-  );
+  const variant = amount.length > MAX_LARGE_AMOUNT_LENGTH ? 'name' : 'amount';
+  return <Figure fill label={label} value={amount} variant={variant} color={color} />;
 }

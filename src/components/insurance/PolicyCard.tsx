@@ -2,21 +2,22 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Policy } from '@/api/generated';
+import { FeatureCard } from '@/components/ui/FeatureCard';
+import { Figure } from '@/components/ui/Figure';
 import { Icon } from '@/components/ui/Icon';
 import { Row, Stack } from '@/components/ui/Stack';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Typography } from '@/components/ui/Typography';
-import { radii, spacing } from '@/theme/metrics';
-import { createThemedStyles } from '@/theme/useColors';
 import { formatShortDate } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
 
+const FIGURE_COLORS = { color: 'onBrand', labelColor: 'onBrandSecondary' } as const;
+
 export function PolicyCard({ policy }: { policy: Policy }): ReactNode {
   const { t } = useTranslation('insurance');
-  const styles = useStyles();
   const status = policy.lapsesOn ? 'overdue' : policy.status;
   return (
-    <Stack gap="xl" style={styles.card}>
+    <FeatureCard gap="xl">
       <Row>
         <Icon name="shield-checkmark" size={36} color="brandAccent" />
         <Stack fill gap="none">
@@ -34,41 +35,26 @@ export function PolicyCard({ policy }: { policy: Policy }): ReactNode {
       </Row>
       <Row wrap gap="xl" justify="space-between">
         {policy.endDate ? (
-          <Figure label={t('policy.lastDay')} value={formatShortDate(policy.endDate)} />
+          <Figure
+            {...FIGURE_COLORS}
+            label={t('policy.lastDay')}
+            value={formatShortDate(policy.endDate)}
+          />
         ) : (
           <>
             <Figure
+              {...FIGURE_COLORS}
               label={t(policy.lapsesOn ? 'policy.amountDue' : 'policy.nextCharge')}
               value={formatCents(policy.nextPremiumCents)}
             />
             <Figure
+              {...FIGURE_COLORS}
               label={t(policy.lapsesOn ? 'policy.lapsesOn' : 'policy.renewsOn')}
               value={formatShortDate(policy.lapsesOn ?? policy.renewsOn)}
             />
           </>
         )}
       </Row>
-    </Stack>
+    </FeatureCard>
   );
 }
-
-function Figure({ label, value }: { label: string; value: string }): ReactNode {
-  return (
-    <Stack accessible role="group" aria-label={`${label}: ${value}`} gap="none">
-      <Typography variant="caption" color="onBrandSecondary">
-        {label}
-      </Typography>
-      <Typography variant="amount" color="onBrand">
-        {value}
-      </Typography>
-    </Stack>
-  );
-}
-
-const useStyles = createThemedStyles((colors) => ({
-  card: {
-    padding: spacing.lg + spacing.xs,
-    borderRadius: radii.featureCard,
-    backgroundColor: colors.brand,
-  },
-}));

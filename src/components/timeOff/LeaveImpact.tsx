@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { FigureProps } from '@/components/ui/Figure';
 import {
   type LeaveContext,
   listBalanceChanges,
@@ -8,7 +9,7 @@ import {
 } from '@/screens/timeOff/timeOffRules';
 import { countLeaveDays } from '@/screens/timeOff/workingDays';
 
-import { type Figure, FigureStrip } from './FigureStrip';
+import { FigureStrip } from './FigureStrip';
 import { formatDays } from './timeOffAppearance';
 
 interface LeaveImpactProps {
@@ -20,7 +21,7 @@ interface LeaveImpactProps {
 export function LeaveImpact({ values, context }: LeaveImpactProps): ReactNode {
   const { t } = useTranslation('timeOff');
   const dayFigure = { label: t('form.workingDays'), value: formatDays(countLeaveDays(values)) };
-  const balanceFigures = listBalanceChanges(values, context).map<Figure>((change) => {
+  const balanceFigures = listBalanceChanges(values, context).map<FigureProps>((change) => {
     const label = t('form.leftAfterwards', { year: change.year });
     const remainingDays = change.availableDays - change.requestedDays;
     return remainingDays < 0

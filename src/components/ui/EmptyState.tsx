@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { spacing } from '@/theme/metrics';
 
 import { Button } from './Button';
+import { Headline } from './Headline';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Stack } from './Stack';
 import { Surface } from './Surface';
-import { Typography } from './Typography';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -21,12 +21,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
     <Surface gap="sm">
       <Stack gap="sm" align="center" style={{ padding: spacing.sm }}>
         <IconCircle name={icon} size={56} />
-        <Typography role="heading" variant="heading" align="center">
-          {title}
-        </Typography>
-        <Typography color="textSecondary" align="center">
-          {message}
-        </Typography>
+        <Headline variant="heading" title={title} message={message} />
       </Stack>
       {action && <Button {...action} />}
     </Surface>

@@ -6,11 +6,11 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing } from '@/theme/metrics';
 import { playHaptic } from '@/utils/feedback';
 
+import { Headline } from './Headline';
 import { IconCircle } from './IconCircle';
 import { Stack } from './Stack';
-import { Typography } from './Typography';
 
-interface ResultViewProps {
+export interface ResultViewProps {
   title: string;
   message: string;
   /** A summary below the message. */
@@ -33,12 +33,7 @@ export function ResultView({ title, message, children }: ResultViewProps): React
         <Animated.View style={[styles.mark, markStyle]}>
           <IconCircle name="checkmark" tone="success" size={88} />
         </Animated.View>
-        <Typography role="heading" variant="title" align="center">
-          {title}
-        </Typography>
-        <Typography color="textSecondary" align="center">
-          {message}
-        </Typography>
+        <Headline title={title} message={message} />
       </Stack>
       {children}
     </Stack>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Employment } from '@/api/generated';
+import { Figure } from '@/components/ui/Figure';
 import { Row, Stack } from '@/components/ui/Stack';
 import { Surface } from '@/components/ui/Surface';
 import { Typography } from '@/components/ui/Typography';
@@ -32,14 +33,11 @@ export function PayBreakdown({ employment }: { employment: Employment }): ReactN
   const total = formatAmount(employment.totalMonthly, employment.payCurrency);
   return (
     <Surface gap="lg">
-      <Stack accessible role="group" aria-label={`${t('pay.total')}: ${total}`} gap="none">
-        <Typography variant="caption" color="textSecondary">
-          {t('pay.total')}
-        </Typography>
-        <Typography variant={total.length > MAX_LARGE_AMOUNT_LENGTH ? 'amount' : 'amountLarge'}>
-          {total}
-        </Typography>
-      </Stack>
+      <Figure
+        label={t('pay.total')}
+        value={total}
+        variant={total.length > MAX_LARGE_AMOUNT_LENGTH ? 'amount' : 'amountLarge'}
+      />
       <View aria-hidden style={styles.bar}>
         {parts.map(({ id, amount, color }) => (
           <View

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useActivateCard } from '@/api/cards.api';
 import { CardFormLayout } from '@/components/cards/CardFormLayout';
-import { CardResult } from '@/components/cards/CardResult';
 import {
   createFourDigitSchema,
   createPinSchema,
   FourDigitField,
   PinFields,
 } from '@/components/cards/PinFields';
+import { ResultScreen } from '@/components/ui/ResultScreen';
 import { useForm } from '@/hooks/useForm';
 
 export function ActivateCardScreen({ route }: StaticScreenProps<{ cardId: string }>): ReactNode {
@@ -23,7 +23,7 @@ export function ActivateCardScreen({ route }: StaticScreenProps<{ cardId: string
   });
 
   if (activateCard.isSuccess) {
-    return <CardResult title={t('activation.doneTitle')} message={t('activation.doneMessage')} />;
+    return <ResultScreen title={t('activation.doneTitle')} message={t('activation.doneMessage')} />;
   }
   return (
     <CardFormLayout

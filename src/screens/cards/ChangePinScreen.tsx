@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useChangeCardPin } from '@/api/cards.api';
 import { CardFormLayout } from '@/components/cards/CardFormLayout';
-import { CardResult } from '@/components/cards/CardResult';
 import { createPinSchema, PinFields } from '@/components/cards/PinFields';
+import { ResultScreen } from '@/components/ui/ResultScreen';
 import { useForm } from '@/hooks/useForm';
 
 export function ChangePinScreen({ route }: StaticScreenProps<{ cardId: string }>): ReactNode {
@@ -18,7 +18,7 @@ export function ChangePinScreen({ route }: StaticScreenProps<{ cardId: string }>
   });
 
   if (changePin.isSuccess) {
-    return <CardResult title={t('pin.doneTitle')} message={t('pin.doneMessage')} />;
+    return <ResultScreen title={t('pin.doneTitle')} message={t('pin.doneMessage')} />;
   }
   return (
     <CardFormLayout

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useOrderCard } from '@/api/cards.api';
 import { useSession } from '@/api/session.api';
 import { CardAddressForm } from '@/components/cards/CardAddressForm';
-import { CardResult } from '@/components/cards/CardResult';
 import { createEmptyAddress } from '@/components/forms/AddressFields';
 import { QueryStatus } from '@/components/ui/QueryContent';
+import { ResultScreen } from '@/components/ui/ResultScreen';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 
 export function OrderCardScreen(): ReactNode {
@@ -16,7 +16,7 @@ export function OrderCardScreen(): ReactNode {
   const user = session.data?.user;
 
   if (orderCard.isSuccess) {
-    return <CardResult title={t('order.doneTitle')} message={t('order.doneMessage')} />;
+    return <ResultScreen title={t('order.doneTitle')} message={t('order.doneMessage')} />;
   }
   if (!user) {
     return (

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useCards, useReplaceCard } from '@/api/cards.api';
 import { CardAddressForm } from '@/components/cards/CardAddressForm';
-import { CardResult } from '@/components/cards/CardResult';
 import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
+import { ResultScreen } from '@/components/ui/ResultScreen';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 
 export function ReplaceCardScreen({ route }: StaticScreenProps<{ cardId: string }>): ReactNode {
@@ -17,7 +17,9 @@ export function ReplaceCardScreen({ route }: StaticScreenProps<{ cardId: string 
   const address = cards.data?.find((card) => card.id === cardId)?.deliveryAddress;
 
   if (replaceCard.isSuccess) {
-    return <CardResult title={t('replacement.doneTitle')} message={t('replacement.doneMessage')} />;
+    return (
+      <ResultScreen title={t('replacement.doneTitle')} message={t('replacement.doneMessage')} />
+    );
   }
   if (!address) {
     return (

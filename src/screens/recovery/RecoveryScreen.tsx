@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { Headline } from '@/components/ui/Headline';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { Typography } from '@/components/ui/Typography';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing } from '@/theme/metrics';
 
@@ -19,12 +19,7 @@ export function RecoveryScreen({ onRestart }: { onRestart: () => void }): ReactN
       <StatusBar />
       <ScrollView contentContainerStyle={styles.content}>
         <IconCircle name="construct-outline" tone="warning" size={88} />
-        <Typography role="heading" variant="title" align="center">
-          {t('title')}
-        </Typography>
-        <Typography color="textSecondary" align="center">
-          {t('message')}
-        </Typography>
+        <Headline title={t('title')} message={t('message')} />
       </ScrollView>
     </ScreenFrame>
   );

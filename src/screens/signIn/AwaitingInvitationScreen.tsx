@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSession, useSignOut } from '@/api/session.api';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
+import { Headline } from '@/components/ui/Headline';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { ListRow } from '@/components/ui/ListRow';
@@ -58,12 +59,7 @@ export function AwaitingInvitationScreen(): ReactNode {
       <Stack gap="lg" justify="center" style={{ flexGrow: 1 }}>
         <Stack align="center">
           <IconCircle name="mail-unread-outline" tone="success" size={88} />
-          <Typography role="heading" variant="title" align="center">
-            {t('awaiting.title')}
-          </Typography>
-          <Typography color="textSecondary" align="center">
-            {t('awaiting.message')}
-          </Typography>
+          <Headline title={t('awaiting.title')} message={t('awaiting.message')} />
         </Stack>
         <QueryContent query={session} skeleton={<SkeletonRows rowCount={1} />}>
           {({ user }) => (
