@@ -12,7 +12,7 @@ import {
 import { type PagedQuery, usePagedQuery } from './pagination';
 import { PERSISTED } from './queryCache';
 
-export type TransactionFilters = Omit<ListTransactionsParams, 'cursor'>;
+type TransactionFilters = Omit<ListTransactionsParams, 'cursor'>;
 
 export function useHome(): UseQueryResult<Home> {
   return useQuery({

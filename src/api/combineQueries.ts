@@ -1,4 +1,4 @@
-import type { QueryState } from '@/components/ui/QueryContent';
+import type { QueryState } from './queryState';
 
 /** Returns one state for two queries, which has data once both have. */
 export function combineQueries<First, Second>(

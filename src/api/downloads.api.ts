@@ -17,7 +17,6 @@ const DOWNLOAD_TIMEOUT_MS = 120_000;
 export interface DownloadSource {
   /** The API path. */
   path: string;
-  method?: 'GET' | 'POST';
   params?: Record<string, string | number | undefined>;
   fileName: string;
   /** Defaults to PDF. */
@@ -26,7 +25,7 @@ export interface DownloadSource {
   cacheKey?: string;
 }
 
-export interface DownloadedFile {
+interface DownloadedFile {
   path: string;
   uri: string;
 }
@@ -36,7 +35,7 @@ interface Download {
   /** From 0 to 1. */
   progress: number;
   /** Discards the stored copy and downloads the file again. */
-  restart: () => Promise<void>;
+  restartDownload: () => Promise<void>;
 }
 
 /** Downloads a file to the phone when the component mounts. */
@@ -57,13 +56,13 @@ export function useDownload(source: DownloadSource): Download {
     gcTime: 0,
   });
 
-  async function restart(): Promise<void> {
+  async function restartDownload(): Promise<void> {
     setProgress(0);
     await files.deleteDirectory(getDirectoryPath(source));
     await query.refetch();
   }
 
-  return { query, progress, restart };
+  return { query, progress, restartDownload };
 }
 
 /** Downloads a file and opens the system's share sheet for it. */
@@ -102,7 +101,6 @@ async function downloadFile(
   const content = await sendRequest<ArrayBuffer>(
     {
       url: source.path,
-      method: source.method,
       params: source.params,
       timeout: DOWNLOAD_TIMEOUT_MS,
       responseType: 'arraybuffer',

@@ -11,7 +11,7 @@ const INACTIVITY_TIMEOUT_MS = 60_000;
 export type LiveMessage =
   { type: 'ready' } | { type: 'heartbeat' } | { type: 'changed'; resources: Resource[] };
 
-export interface LiveUpdateHandlers {
+interface LiveUpdateHandlers {
   /** Changes before this moment may not have been announced. */
   onReady: () => void;
   onChange: (resources: Resource[]) => void;

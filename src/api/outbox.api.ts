@@ -17,7 +17,7 @@ import { cacheSubmittedTimeOff } from './timeOff.api';
 const UPLOAD_TIMEOUT_MS = 90_000;
 const CONTENT_TOO_LARGE_STATUS = 413;
 
-export type Delivery =
+type Delivery =
   | { outcome: 'accepted'; serverId: string }
   | { outcome: 'refused'; error: ApiError }
   | { outcome: 'unknown'; hasResponse: boolean }

@@ -35,7 +35,7 @@ interface OutboxForm {
   leaveForm: () => void;
   saveDraft: (content: ItemContent) => Promise<void>;
   /** Queues the item and, if online, sends it. Rejects with the server's refusal. */
-  submit: (content: ItemContent) => Promise<void>;
+  submitItem: (content: ItemContent) => Promise<void>;
 }
 
 /** Saves a form through the outbox, then leaves its screen. */
@@ -69,7 +69,7 @@ export function useOutboxForm({ editedItemId, getAcceptedAction }: OutboxFormOpt
     leaveForm();
   }
 
-  async function submit(content: ItemContent): Promise<void> {
+  async function submitItem(content: ItemContent): Promise<void> {
     await saveItem(content, 'queued');
     if (!isOnline) {
       showToast(t('outbox.queued'));
@@ -94,5 +94,5 @@ export function useOutboxForm({ editedItemId, getAcceptedAction }: OutboxFormOpt
     }
   }
 
-  return { itemId, isLeaving: exitAction !== undefined, leaveForm, saveDraft, submit };
+  return { itemId, isLeaving: exitAction !== undefined, leaveForm, saveDraft, submitItem };
 }

@@ -86,10 +86,6 @@ export function useUnsentChanges(expenseId: string): OutboxItem | undefined {
   return useOutboxItems().find((item) => item.kind === 'expense' && item.expenseId === expenseId);
 }
 
-export function useUnsentDraftCount(): number {
-  return useOutboxItems().length;
-}
-
 /** Lists `itemId` in `editedItemIds` while the calling form is mounted. */
 export function useEditLock(itemId: string): void {
   useEffect(() => {

@@ -7,7 +7,7 @@ import type { TimeOffFormValues } from '@/screens/timeOff/timeOffRules';
  * - `unconfirmed`: was sent without an answer, so the server may have it. It cannot be edited or
  *   deleted, and is sent again unchanged until the server accepts or refuses it.
  */
-export type OutboxStatus = 'draft' | 'queued' | 'unconfirmed';
+type OutboxStatus = 'draft' | 'queued' | 'unconfirmed';
 
 interface OutboxItemBase {
   /** Also the idempotency key. It outlives edits, so the server accepts one version at most. */

@@ -7,9 +7,14 @@ import type { UserThemePref } from '@/api/generated';
 interface Preferences {
   themePref: UserThemePref;
   isBalanceHidden: boolean;
+  isPushPromptDismissed: boolean;
 }
 
-const DEFAULT_PREFERENCES: Preferences = { themePref: 'system', isBalanceHidden: false };
+const DEFAULT_PREFERENCES: Preferences = {
+  themePref: 'system',
+  isBalanceHidden: false,
+  isPushPromptDismissed: false,
+};
 
 export const usePreferencesStore = create<Preferences>()(
   persist(() => DEFAULT_PREFERENCES, {
@@ -25,4 +30,8 @@ export function setThemePref(themePref: UserThemePref): void {
 
 export function toggleBalanceVisibility(): void {
   usePreferencesStore.setState((state) => ({ isBalanceHidden: !state.isBalanceHidden }));
+}
+
+export function dismissPushPrompt(): void {
+  usePreferencesStore.setState({ isPushPromptDismissed: true });
 }

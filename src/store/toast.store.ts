@@ -1,6 +1,8 @@
 import { create } from 'zustand';
 
-export interface Toast {
+import { getErrorReason } from '@/api/errors';
+
+interface Toast {
   message: string;
   tone: 'success' | 'danger';
 }
@@ -9,6 +11,10 @@ export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: nul
 
 export function showToast(message: string, tone: Toast['tone'] = 'success'): void {
   useToastStore.setState({ toast: { message, tone } });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(getErrorReason(error), 'danger');
 }
 
 export function hideToast(): void {

@@ -71,3 +71,7 @@ export function formatDecimal(value: number | string): string {
 export function toAmountInput(amount: string): string {
   return amount.replace('.', getDecimalSeparator());
 }
+
+export function toDollarInput(amountCents: number): string {
+  return toAmountInput(toDecimalString(amountCents, USD.digits));
+}

@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Transaction } from '@/api/generated';
+import type { QueryState } from '@/api/queryState';
 import { TransactionRow } from '@/components/transactions/TransactionRow';
 import { ListRow } from '@/components/ui/ListRow';
-import { type QueryState, QueryStatus } from '@/components/ui/QueryContent';
+import { QueryStatus } from '@/components/ui/QueryContent';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { RowGroup } from '@/components/ui/Surface';

@@ -11,7 +11,7 @@ import { TextField } from '@/components/ui/TextField';
 import { Typography } from '@/components/ui/Typography';
 import { useForm } from '@/hooks/useForm';
 import { showToast } from '@/store/toast.store';
-import { formatCents, toAmountInput, toDecimalString, USD } from '@/utils/money';
+import { formatCents, toDollarInput, USD } from '@/utils/money';
 import { parseAmount } from '@/utils/parseAmount';
 
 export function CardLimitSheet({ card, onClose }: { card: Card; onClose: () => void }): ReactNode {
@@ -34,7 +34,7 @@ export function CardLimitSheet({ card, onClose }: { card: Card; onClose: () => v
 
   const form = useForm({
     initialValues: {
-      amount: currentCents === null ? '' : toAmountInput(toDecimalString(currentCents, USD.digits)),
+      amount: currentCents === null ? '' : toDollarInput(currentCents),
     },
     validate: ({ amount }) => {
       const { error } = parseAmount(amount, USD);

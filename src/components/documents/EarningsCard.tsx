@@ -32,7 +32,6 @@ interface EarningsCardProps {
 
 export function EarningsCard({ earnings, selectedMonth, onSelect }: EarningsCardProps): ReactNode {
   const { t } = useTranslation('documents');
-  const styles = useStyles();
   const selectedEarnings = earnings.find(({ month }) => month === selectedMonth);
   const bars = buildChartBars(earnings, selectedMonth);
   const totalCents = bars.reduce((total, { paidCents }) => total + paidCents, 0);

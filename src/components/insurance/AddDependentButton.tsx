@@ -13,9 +13,9 @@ import { TextField } from '@/components/ui/TextField';
 import { useForm } from '@/hooks/useForm';
 import { getToday, toCalendarDate } from '@/utils/dates';
 
-import { buildDependentSchema, MAX_DEPENDENT_COUNT } from './dependentRules';
+import { createDependentSchema, MAX_DEPENDENT_COUNT } from './dependentRules';
 
-const MAX_AGE = 120;
+const MAX_AGE_YEARS = 120;
 const MAX_NAME_LENGTH = 200;
 const INITIAL_VALUES: DependentDetailsRequest = { name: '', relation: 'child', birthDate: '' };
 
@@ -37,7 +37,7 @@ export function AddDependentButton({
   const [isOpen, setIsOpen] = useState(false);
   const form = useForm({
     initialValues: INITIAL_VALUES,
-    validationSchema: buildDependentSchema(dependents),
+    validationSchema: createDependentSchema(dependents),
     onSubmit: async (values): Promise<void> => {
       await onSubmit({ ...values, name: values.name.trim() });
       setIsOpen(false);
@@ -77,7 +77,7 @@ export function AddDependentButton({
         <DateField
           {...form.bindField('birthDate')}
           label={t('form.birthDate')}
-          minimumDate={toCalendarDate(moment().subtract(MAX_AGE, 'years'))}
+          minimumDate={toCalendarDate(moment().subtract(MAX_AGE_YEARS, 'years'))}
           maximumDate={getToday()}
         />
         <Notice message={priceNote} />

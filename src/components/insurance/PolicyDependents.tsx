@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { getErrorReason } from '@/api/errors';
 import type { Dependent, DependentDetailsRequest, Policy } from '@/api/generated';
 import { useAddDependent, useRemoveDependent } from '@/api/insurance.api';
 import { Avatar } from '@/components/ui/Avatar';
@@ -10,7 +9,7 @@ import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/Surface';
-import { showToast } from '@/store/toast.store';
+import { showErrorToast, showToast } from '@/store/toast.store';
 import { formatLongDate, formatShortDate } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
 
@@ -97,7 +96,7 @@ function RemovedRow({ policy, dependent }: RowProps): ReactNode {
   function restoreDependent(): void {
     addDependent.mutate(
       { name, relation, birthDate, expectedChargeCents: 0 },
-      { onError: (error) => showToast(getErrorReason(error), 'danger') },
+      { onError: showErrorToast },
     );
   }
 

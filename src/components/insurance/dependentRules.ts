@@ -17,7 +17,7 @@ function normalizeName(name: string): string {
   return splitWords(name).join(' ').toLowerCase();
 }
 
-export function buildDependentSchema(others: readonly DependentDetailsRequest[]): AnyObjectSchema {
+export function createDependentSchema(others: readonly DependentDetailsRequest[]): AnyObjectSchema {
   return object({
     name: string()
       .trim()

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorReason } from '@/api/errors';
 import type { NotificationPreference } from '@/api/generated';
 import { useUpdateNotificationPreference } from '@/api/notifications.api';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { showToast } from '@/store/toast.store';
+import { showErrorToast } from '@/store/toast.store';
 
 import { CATEGORY_ICONS } from './categoryIcons';
 
@@ -28,10 +27,7 @@ export function PreferenceRow({ preference, field }: PreferenceRowProps): ReactN
   function saveValue(value: boolean): void {
     // Two requests at once could reach the server in either order.
     if (!update.isPending) {
-      update.mutate(
-        { category, [field]: value },
-        { onError: (error) => showToast(getErrorReason(error), 'danger') },
-      );
+      update.mutate({ category, [field]: value }, { onError: showErrorToast });
     }
   }
 

@@ -7,14 +7,14 @@ import { IconCircle } from '@/components/ui/IconCircle';
 import { Row, Stack } from '@/components/ui/Stack';
 import { Surface } from '@/components/ui/Surface';
 import { Typography } from '@/components/ui/Typography';
-import { dismissPushPrompt, usePushPromptStore } from '@/store/pushPrompt.store';
+import { dismissPushPrompt, usePreferencesStore } from '@/store/preferences.store';
 
 /** Explains pushes before the system asks, which iOS does only once. Hidden after any answer. */
 export function PushPrompt(): ReactNode {
   const { t } = useTranslation('notifications', { keyPrefix: 'prompt' });
   const permission = usePushPermission();
   const { mutate: requestPermission } = useRequestPushPermission();
-  const isDismissed = usePushPromptStore((state) => state.isDismissed);
+  const isDismissed = usePreferencesStore((state) => state.isPushPromptDismissed);
   if (permission !== 'undetermined' || isDismissed) {
     return null;
   }

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useContracts } from '@/api/contracts.api';
 import type { Contract } from '@/api/generated';
+import type { QueryState } from '@/api/queryState';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { type QueryState, QueryStatus } from '@/components/ui/QueryContent';
+import { QueryStatus } from '@/components/ui/QueryContent';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { sizes } from '@/theme/metrics';

@@ -27,7 +27,7 @@ interface PdfReaderProps {
 export function PdfReader({ title, source, footer }: PdfReaderProps): ReactNode {
   const { t } = useTranslation(['work', 'common']);
   const { files, pdfViewer } = useServices();
-  const { query, progress, restart } = useDownload(source);
+  const { query, progress, restartDownload } = useDownload(source);
   const [viewerStatus, setViewerStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
   const file =
     query.isSuccess && !query.isFetching && viewerStatus !== 'failed' ? query.data : undefined;
@@ -36,8 +36,8 @@ export function PdfReader({ title, source, footer }: PdfReaderProps): ReactNode 
     files.shareFile(path, PDF_MIME_TYPE).catch(() => showToast(t('pdf.shareFailed'), 'danger'));
   }
 
-  function downloadAgain(): void {
-    void restart().finally(() => setViewerStatus('loading'));
+  function retryDownload(): void {
+    void restartDownload().finally(() => setViewerStatus('loading'));
   }
 
   function renderStatus(): ReactNode {
@@ -50,7 +50,7 @@ export function PdfReader({ title, source, footer }: PdfReaderProps): ReactNode 
           icon="document-outline"
           title={t('pdf.unreadableTitle')}
           message={t('pdf.unreadableMessage')}
-          action={{ label: t('common:tryAgain'), onPress: downloadAgain }}
+          action={{ label: t('common:tryAgain'), onPress: retryDownload }}
         />
       );
     }

@@ -10,7 +10,7 @@ import { Row } from '@/components/ui/Stack';
 import { Surface } from '@/components/ui/Surface';
 import { Typography } from '@/components/ui/Typography';
 
-const REMEDIES = {
+const BLOCKER_ACTIONS = {
   balance: { icon: 'wallet-outline', routeName: 'Withdraw' },
   small_balance: { icon: 'wallet-outline', routeName: 'ClosingWithdrawal' },
   pending_withdrawal: { icon: 'time-outline', routeName: 'Transactions' },
@@ -23,13 +23,13 @@ export function DeletionBlockers({ blockers }: { blockers: DeletionBlocker[] }):
   return blockers.map(({ code, reason }) => (
     <Surface key={code}>
       <Row>
-        <IconCircle name={REMEDIES[code].icon} tone="warning" />
+        <IconCircle name={BLOCKER_ACTIONS[code].icon} tone="warning" />
         <Typography>{reason}</Typography>
       </Row>
       <Button
         variant="secondary"
         label={t(`blockers.${code}`)}
-        onPress={() => navigation.navigate(REMEDIES[code].routeName)}
+        onPress={() => navigation.navigate(BLOCKER_ACTIONS[code].routeName)}
       />
     </Surface>
   ));

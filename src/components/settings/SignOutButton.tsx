@@ -5,12 +5,12 @@ import { useSignOut } from '@/api/session.api';
 import { Button } from '@/components/ui/Button';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { Notice } from '@/components/ui/Notice';
-import { useUnsentDraftCount } from '@/store/outbox.store';
+import { useOutboxItems } from '@/store/outbox.store';
 
 export function SignOutButton(): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
   const signOut = useSignOut();
-  const draftCount = useUnsentDraftCount();
+  const draftCount = useOutboxItems().length;
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmSignOut(): void {

@@ -28,7 +28,10 @@ export function DateField({
   return (
     <>
       <PickerField
-        {...{ label, error, hint, isHighlighted }}
+        label={label}
+        error={error}
+        hint={hint}
+        isHighlighted={isHighlighted}
         icon="calendar-outline"
         text={value && formatLongDate(value)}
         onPress={() => setIsOpen(true)}

@@ -1,7 +1,7 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { QueryState } from '@/api/queryState';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatDateTime } from '@/utils/dates';
 
@@ -9,15 +9,6 @@ import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { Notice } from './Notice';
 import { Skeleton, SkeletonRows } from './Skeleton';
-
-/** What the components need of a query. Plain and paged queries both fit. */
-export interface QueryState<Data = unknown> extends Pick<
-  UseQueryResult,
-  'dataUpdatedAt' | 'error' | 'isFetching'
-> {
-  data: Data | undefined;
-  refetch: () => Promise<unknown>;
-}
 
 interface QueryStatusProps<Data> {
   query: QueryState<Data>;

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing } from '@/theme/metrics';
-import { playHaptic } from '@/utils/feedback';
+import { playHaptic } from '@/utils/haptics';
 
 import { Headline } from './Headline';
 import { IconCircle } from './IconCircle';

@@ -2,9 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { QueryState } from '@/api/queryState';
 import { spacing } from '@/theme/metrics';
 
-import type { QueryState } from './QueryContent';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { useRefreshControl } from './useRefreshControl';
 

@@ -5,17 +5,18 @@ import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PagedQuery } from '@/api/pagination';
+import type { QueryState } from '@/api/queryState';
 import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles, useColors } from '@/theme/useColors';
 
 import { ErrorState } from './ErrorState';
-import { type QueryState, QueryStatus } from './QueryContent';
+import { QueryStatus } from './QueryContent';
 import { Stack } from './Stack';
 import { RowDivider } from './Surface';
 import { Typography } from './Typography';
 import { useRefreshControl } from './useRefreshControl';
 
-export interface ListSection<Item> {
+interface ListSection<Item> {
   title: string;
   items: Item[];
 }

@@ -27,7 +27,10 @@ export function SelectField<Value extends string>({
   return (
     <>
       <PickerField
-        {...{ label, error, hint, isHighlighted }}
+        label={label}
+        error={error}
+        hint={hint}
+        isHighlighted={isHighlighted}
         text={isCompact ? value : selectedLabel}
         onPress={() => setIsOpen(true)}
       />

@@ -5,7 +5,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { hideToast, useToastStore } from '@/store/toast.store';
 import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
-import { playHaptic } from '@/utils/feedback';
+import { playHaptic } from '@/utils/haptics';
 
 import { Icon } from './Icon';
 import { Row } from './Stack';

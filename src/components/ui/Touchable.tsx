@@ -9,7 +9,7 @@ import {
 
 import { sizes } from '@/theme/metrics';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 

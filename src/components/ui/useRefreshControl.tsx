@@ -3,9 +3,8 @@ import { onlineManager } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
+import type { QueryState } from '@/api/queryState';
 import { useColors } from '@/theme/useColors';
-
-import type { QueryState } from './QueryContent';
 
 /** Refetches `queries` when the screen regains focus, and returns their pull-to-refresh control. */
 export function useRefreshControl(

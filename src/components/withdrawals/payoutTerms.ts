@@ -13,7 +13,7 @@ export const DESTINATION_ICONS: Record<DestinationType, IconName> = {
   crypto: 'cube-outline',
 };
 
-export type Advantage = 'cheapest' | 'fastest';
+type Advantage = 'cheapest' | 'fastest';
 
 export function getDestinationName({
   label,

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Contract } from '@/api/generated';
+import type { QueryState } from '@/api/queryState';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { QueryContent, type QueryState } from '@/components/ui/QueryContent';
+import { QueryContent } from '@/components/ui/QueryContent';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 
 const SKELETON = (

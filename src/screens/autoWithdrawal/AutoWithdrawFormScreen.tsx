@@ -20,7 +20,7 @@ import { Typography } from '@/components/ui/Typography';
 import { type FieldBinding, useForm } from '@/hooks/useForm';
 import { formatRoundCents } from '@/utils/money';
 
-import { buildRuleSchema, estimateSentCents, toRuleValues, toTermsRequest } from './ruleForm';
+import { createRuleSchema, estimateSentCents, toRuleValues, toTermsRequest } from './ruleForm';
 
 const SUGGESTED_PERCENTAGES = ['25', '50', '75', '90'];
 
@@ -33,7 +33,7 @@ export function AutoWithdrawFormScreen({
   const saveRule = useSaveAutoWithdrawal();
   const form = useForm({
     initialValues: toRuleValues(rule),
-    validationSchema: buildRuleSchema(minimumCents),
+    validationSchema: createRuleSchema(minimumCents),
     onSubmit: async (values) => {
       await saveRule.mutateAsync(toTermsRequest(values));
       navigation.goBack();

@@ -1,6 +1,6 @@
 import '@/i18n';
 
-import { buildRuleSchema, estimateSentCents, toRuleValues, toTermsRequest } from './ruleForm';
+import { createRuleSchema, estimateSentCents, toRuleValues, toTermsRequest } from './ruleForm';
 
 const values = { ...toRuleValues(null), destinationId: 'destination-1' };
 
@@ -15,7 +15,7 @@ it.each([
   [{ mode: 'percentage', percentage: '12.5' }, 'Enter a whole number from 1 to 100.'],
   [{ mode: 'fixed', fixedAmount: '9.99' }, 'The minimum withdrawal is $10.'],
 ])('rejects %j', (changes, expectedMessage) => {
-  expect(() => buildRuleSchema(1000).validateSync({ ...values, ...changes })).toThrow(
+  expect(() => createRuleSchema(1000).validateSync({ ...values, ...changes })).toThrow(
     expectedMessage,
   );
 });
@@ -23,7 +23,7 @@ it.each([
 it('ignores the amounts of the other modes', () => {
   const changes = { percentage: '500', fixedAmount: 'x' };
 
-  expect(buildRuleSchema(1000).isValidSync({ ...values, ...changes })).toBe(true);
+  expect(createRuleSchema(1000).isValidSync({ ...values, ...changes })).toBe(true);
 });
 
 it.each([

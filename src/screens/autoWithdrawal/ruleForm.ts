@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { type AnyObjectSchema, object, string } from 'yup';
 
 import type { AutoWithdrawalRule, AutoWithdrawalTermsRequest } from '@/api/generated';
-import { formatRoundCents, toAmountInput, toDecimalString, USD } from '@/utils/money';
+import { formatRoundCents, toDollarInput, USD } from '@/utils/money';
 import { parseAmount } from '@/utils/parseAmount';
 
 const DEFAULT_PERCENTAGE = 50;
@@ -17,9 +17,7 @@ export function toRuleValues(rule: AutoWithdrawalRule | null): RuleValues {
     destinationId: rule?.destination?.id ?? '',
     mode: rule?.mode ?? 'all',
     percentage: String(rule?.percentage ?? DEFAULT_PERCENTAGE),
-    fixedAmount: rule?.fixedCents
-      ? toAmountInput(toDecimalString(rule.fixedCents, USD.digits))
-      : '',
+    fixedAmount: rule?.fixedCents ? toDollarInput(rule.fixedCents) : '',
   };
 }
 
@@ -33,7 +31,7 @@ export function toTermsRequest(values: RuleValues): AutoWithdrawalTermsRequest {
   };
 }
 
-export function buildRuleSchema(minimumCents: number): AnyObjectSchema {
+export function createRuleSchema(minimumCents: number): AnyObjectSchema {
   const belowMinimum = t('autoWithdrawal:form.belowMinimum', {
     amount: formatRoundCents(minimumCents),
   });

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useEarnings, usePayslips } from '@/api/documents.api';
 import type { MonthlyEarnings } from '@/api/generated';
+import type { QueryState } from '@/api/queryState';
 import { EarningsCard } from '@/components/documents/EarningsCard';
 import { PayslipRow } from '@/components/documents/PayslipRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
-import { QueryContent, type QueryState } from '@/components/ui/QueryContent';
+import { QueryContent } from '@/components/ui/QueryContent';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SectionedList } from '@/components/ui/SectionedList';

@@ -2,7 +2,6 @@ import { StackActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorReason } from '@/api/errors';
 import { useExpenses } from '@/api/expenses.api';
 import type { Contract, Currency } from '@/api/generated';
 import { ExpenseFields } from '@/components/expenses/ExpenseFields';
@@ -20,7 +19,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { type ItemContent, useOutboxForm } from '@/hooks/useOutboxForm';
 import { useOutboxItems } from '@/store/outbox.store';
 import type { ExpenseItem } from '@/store/outboxItem';
-import { showToast } from '@/store/toast.store';
+import { showErrorToast } from '@/store/toast.store';
 
 import { createExpenseSchema, type ExpenseFormValues, toDecimalAmount } from './expenseFormValues';
 import { hasDuplicate, mergeExpenses } from './expenseList';
@@ -59,7 +58,7 @@ export function ExpenseForm({
   const form = useForm({
     initialValues,
     validationSchema: createExpenseSchema(currencies, contracts),
-    onSubmit: (values) => outboxForm.submit(toItemContent(values)),
+    onSubmit: (values) => outboxForm.submitItem(toItemContent(values)),
   });
 
   const capture = useReceiptCapture({
@@ -76,9 +75,7 @@ export function ExpenseForm({
   const isBusy = form.isSubmitting || outboxForm.isLeaving;
 
   function saveDraft(): void {
-    outboxForm
-      .saveDraft(toItemContent(form.values))
-      .catch((error: unknown) => showToast(getErrorReason(error), 'danger'));
+    outboxForm.saveDraft(toItemContent(form.values)).catch(showErrorToast);
   }
 
   // The offline label is too long to share a row.

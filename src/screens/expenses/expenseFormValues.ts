@@ -59,7 +59,13 @@ export function createEmptyValues(contractId: string, currency: string): Expense
 export function toFormValues(expense: Expense): ExpenseFormValues {
   const { contractId, merchant, currency, date, category, note, ocrConfidence } = expense;
   return {
-    ...{ contractId, merchant, currency, date, category, note, ocrConfidence },
+    contractId,
+    merchant,
+    currency,
+    date,
+    category,
+    note,
+    ocrConfidence,
     amount: toAmountInput(expense.amount),
     receipt: getServerReceipt(expense),
     enteredFields: [...RECEIPT_FIELDS],

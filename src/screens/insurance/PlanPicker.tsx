@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { Policy } from '@/api/generated';
 import { useInsurancePlans } from '@/api/insurance.api';
+import type { QueryState } from '@/api/queryState';
 import { MAX_DEPENDENT_COUNT } from '@/components/insurance/dependentRules';
 import { PlanCard } from '@/components/insurance/PlanCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
-import { type QueryState, QueryStatus } from '@/components/ui/QueryContent';
+import { QueryStatus } from '@/components/ui/QueryContent';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Stack } from '@/components/ui/Stack';

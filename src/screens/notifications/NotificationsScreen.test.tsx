@@ -1,6 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { usePushPromptStore } from '@/store/pushPrompt.store';
 import { createFakeServices } from '@/testing/fakes';
 import { createFakePushService } from '@/testing/fakes/push';
 import { buildNotification } from '@/testing/fixtures/notifications';
@@ -11,7 +10,6 @@ import { renderApp } from '@/testing/renderApp';
 let markReadRequests;
 
 beforeEach(() => {
-  usePushPromptStore.setState({ isDismissed: false });
   markReadRequests = mockEndpoint('post', '/notifications/notification-1/read', {});
 });
 

@@ -2,7 +2,6 @@ import { useLinkTo, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorReason } from '@/api/errors';
 import type { Notification } from '@/api/generated';
 import { useMarkRead, useNotifications, useUnreadCount } from '@/api/notifications.api';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
@@ -12,7 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { StackHeader } from '@/components/ui/ScreenHeader';
 import { groupIntoSections, SectionedList } from '@/components/ui/SectionedList';
-import { showToast } from '@/store/toast.store';
+import { showErrorToast, showToast } from '@/store/toast.store';
 import { formatRelativeDay } from '@/utils/dates';
 
 export function NotificationsScreen(): ReactNode {
@@ -48,7 +47,7 @@ export function NotificationsScreen(): ReactNode {
       { notificationId, includeOlder: true },
       {
         onSuccess: () => showToast(t('allRead')),
-        onError: (error) => showToast(getErrorReason(error), 'danger'),
+        onError: showErrorToast,
       },
     );
   }

@@ -43,7 +43,7 @@ export function TimeOffForm({ item, contracts, initialValues }: TimeOffFormProps
   const form = useForm({
     initialValues,
     validationSchema: object({ startDate: requiredDate, endDate: requiredDate }),
-    onSubmit: (values) => outboxForm.submit({ kind: 'timeOff', values }),
+    onSubmit: (values) => outboxForm.submitItem({ kind: 'timeOff', values }),
   });
   const { values } = form;
 

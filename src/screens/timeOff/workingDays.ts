@@ -4,7 +4,7 @@ import moment from 'moment';
 const LAST_WORKING_ISO_WEEKDAY = 5;
 const HALF_DAY = 0.5;
 
-export interface LeaveDates {
+interface LeaveDates {
   startDate: string;
   endDate: string;
   halfDay: boolean;
@@ -15,7 +15,7 @@ export function countCalendarDays(startDate: string, endDate: string): number {
 }
 
 /** Counts Monday to Friday from `startDate` to `endDate` inclusive. */
-export function countWorkingDays(startDate: string, endDate: string): number {
+function countWorkingDays(startDate: string, endDate: string): number {
   const dayCount = countCalendarDays(startDate, endDate);
   const remainingWeekdays = Array.from({ length: dayCount % 7 }, (_, offset) =>
     moment.utc(startDate).add(offset, 'days').isoWeekday(),
