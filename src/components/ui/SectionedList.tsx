@@ -65,10 +65,15 @@ export function SectionedList<Item extends { id: string }>({
     );
   }
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
-      void query.fetchNextPage();
+  async function loadNextPage(): Promise<void> {
+    if (!query.hasNextPage || query.isFetchingNextPage) {
+      return;
     }
+    // Cancelling a running refetch would keep the outdated pages and mark them as current.
+    if (query.isFetching) {
+      await query.refetch({ cancelRefetch: false });
+    }
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (

@@ -3,6 +3,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { http, HttpResponse } from 'msw';
 
 import { getReceiptDirectory } from '@/store/receiptFiles';
+import { createDeferred } from '@/testing/deferred';
 import { USER_ID } from '@/testing/fixtures/activity';
 import { buildContract, buildOffer, CONTRACT_ID } from '@/testing/fixtures/contracts';
 import { buildExpense, buildReading } from '@/testing/fixtures/expenses';
@@ -48,12 +49,9 @@ function setCameraPermission(granted: boolean) {
 
 /** Returns the function that lets /ocr respond. */
 function mockSlowOcr() {
-  let respond = () => {};
-  const response = new Promise<Response>((resolve) => {
-    respond = () => resolve(HttpResponse.json(buildReading()));
-  });
-  mockServer.use(http.post(`${API_URL}/ocr`, () => response));
-  return respond;
+  const response = createDeferred<Response>();
+  mockServer.use(http.post(`${API_URL}/ocr`, () => response.promise));
+  return () => response.resolve(HttpResponse.json(buildReading()));
 }
 
 async function openForm() {
@@ -98,12 +96,12 @@ describe('the receipt', () => {
   });
 
   it('does not overwrite what was typed while it was read', async () => {
-    const respond = mockSlowOcr();
+    const sendOcrResponse = mockSlowOcr();
     await openForm();
     await pressButton('Take a photo');
     await fillField('Amount', '15');
 
-    respond();
+    sendOcrResponse();
 
     await screen.findByDisplayValue('Café Lumen');
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('15');

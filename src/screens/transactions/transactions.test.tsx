@@ -1,10 +1,13 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { http, HttpResponse } from 'msw';
 
 import type { TransactionDetail } from '@/api/generated';
+import { createDeferred } from '@/testing/deferred';
+import { getLatestSocket } from '@/testing/fakes/webSocket';
 import { buildTransaction } from '@/testing/fixtures/activity';
 import { buildWithdrawal } from '@/testing/fixtures/withdrawals';
 import { fillField, pressButton, pressControl } from '@/testing/interactions';
-import { mockEndpoint } from '@/testing/mockServer';
+import { API_URL, mockEndpoint, mockServer } from '@/testing/mockServer';
 import { renderApp } from '@/testing/renderApp';
 
 async function openDetail(overrides: Partial<TransactionDetail>) {
@@ -31,6 +34,29 @@ it('groups transactions by day', async () => {
   await renderApp({ link: 'transactions' });
 
   expect(await screen.findAllByRole('heading', { name: /2025/ })).toHaveLength(2);
+});
+
+it('completes a running refetch before it loads the next page', async () => {
+  const cachedPage = { results: [buildTransaction({ status: 'pending' })], next: 'cursor-2' };
+  mockEndpoint('get', '/transactions', cachedPage);
+  await renderApp({ link: 'transactions' });
+  await screen.findByText('Pending');
+  const firstPageResponse = createDeferred<Response>();
+  const requestFirstPage = jest.fn(() => firstPageResponse.promise);
+  mockServer.use(
+    http.get(`${API_URL}/transactions`, ({ request }) =>
+      request.url.includes('cursor')
+        ? HttpResponse.json({ results: [], next: null })
+        : requestFirstPage(),
+    ),
+  );
+  act(() => getLatestSocket().emitMessage({ type: 'changed', resources: ['wallet'] }));
+  await waitFor(() => expect(requestFirstPage).toHaveBeenCalled());
+
+  fireEvent(screen.getByText('Pending'), 'endReached');
+  firstPageResponse.resolve(HttpResponse.json({ ...cachedPage, results: [buildTransaction()] }));
+
+  expect(await screen.findByText('Completed')).toBeVisible();
 });
 
 it('sends the chosen status as a filter', async () => {
