@@ -43,7 +43,7 @@ export function useClosingEstimate(
   destinationId: string | undefined,
 ): UseQueryResult<ClosingEstimate> {
   return useQuery({
-    queryKey: ['closingEstimate', destinationId],
+    queryKey: ['wallet', 'closingEstimate', destinationId],
     queryFn: destinationId
       ? ({ signal }) => getClosingEstimate({ destinationId }, { signal })
       : skipToken,

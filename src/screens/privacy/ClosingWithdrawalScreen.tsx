@@ -62,7 +62,7 @@ export function ClosingWithdrawalScreen(): ReactNode {
         <SubmitButton
           icon="finger-print"
           label={t('closing.submit')}
-          isDisabled={!estimate.data}
+          isDisabled={!estimate.isSuccess}
           isLoading={createWithdrawal.isPending}
           error={createWithdrawal.error}
           onPress={() => createWithdrawal.mutate({ destinationId }, { onSuccess: showWithdrawal })}

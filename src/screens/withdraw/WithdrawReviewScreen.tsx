@@ -2,9 +2,10 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useHome } from '@/api/activity.api';
 import { hasErrorCode } from '@/api/errors';
 import type { Destination } from '@/api/generated';
-import { type HeldQuote, useQuote } from '@/api/withdrawals.api';
+import { type HeldQuote, useDestinations, useQuote } from '@/api/withdrawals.api';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { QueryStatus } from '@/components/ui/QueryContent';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
@@ -32,7 +33,12 @@ type ReviewParams = { destination: Destination; amountCents: number; availableCe
 
 export function WithdrawReviewScreen({ route }: StaticScreenProps<ReviewParams>): ReactNode {
   const { t } = useTranslation('withdrawals');
-  const { destination, amountCents } = route.params;
+  const { params } = route;
+  const { amountCents } = params;
+  // The parameters are a snapshot. The server quotes for the destination as it is now.
+  const destination =
+    useDestinations().data?.find(({ id }) => id === params.destination.id) ?? params.destination;
+  const availableCents = useHome().data?.wallet.availableCents ?? params.availableCents;
   const quote = useQuote({
     amountCents,
     currency: destination.currency,
@@ -50,14 +56,15 @@ export function WithdrawReviewScreen({ route }: StaticScreenProps<ReviewParams>)
   return (
     <QuoteReview
       key={quote.data.idempotencyKey}
-      {...route.params}
+      destination={destination}
+      availableCents={availableCents}
       quote={quote.data}
       onRequote={() => quote.refetch()}
     />
   );
 }
 
-interface QuoteReviewProps extends ReviewParams {
+interface QuoteReviewProps extends Omit<ReviewParams, 'amountCents'> {
   quote: HeldQuote;
   onRequote: () => void;
 }
