@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { DeletionOverview } from '@/api/generated';
 import { useCancelDeletion, useRequestDeletion } from '@/api/privacy.api';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { SubmitButton } from '@/components/ui/SubmitButton';
@@ -9,38 +8,38 @@ import { showToast } from '@/store/toast.store';
 
 import { DeletionScope } from './DeletionScope';
 
-/** Files a deletion request after a confirmation, or cancels the open one. */
-export function DeletionButtons({ overview }: { overview: DeletionOverview }): ReactNode {
+export function CancelDeletionButton(): ReactNode {
   const { t } = useTranslation('privacy');
-  const requestDeletion = useRequestDeletion();
-  const cancelDeletion = useCancelDeletion();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { mutate, isPending, error } = useCancelDeletion();
 
   function cancelRequest(): void {
-    setIsConfirming(false);
-    cancelDeletion.mutate(undefined, { onSuccess: () => showToast(t('progress.cancelled')) });
+    mutate(undefined, { onSuccess: () => showToast(t('progress.cancelled')) });
   }
 
-  function fileRequest(): void {
+  return (
+    <SubmitButton
+      label={t('progress.cancel')}
+      isLoading={isPending}
+      error={error}
+      onPress={cancelRequest}
+    />
+  );
+}
+
+export function RequestDeletionButton({ isBlocked }: { isBlocked: boolean }): ReactNode {
+  const { t } = useTranslation('privacy');
+  const requestDeletion = useRequestDeletion();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function submitRequest(): void {
     requestDeletion.mutate(undefined, { onSuccess: () => showToast(t('confirmation.done')) });
-  }
-
-  if (overview.deletionStatus === 'requested') {
-    return (
-      <SubmitButton
-        label={t('progress.cancel')}
-        isLoading={cancelDeletion.isPending}
-        error={cancelDeletion.error}
-        onPress={cancelRequest}
-      />
-    );
   }
   return (
     <>
       <SubmitButton
         variant="danger"
         label={t('deletion.title')}
-        isDisabled={overview.blockers.length > 0}
+        isDisabled={isBlocked}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmationSheet
@@ -51,7 +50,7 @@ export function DeletionButtons({ overview }: { overview: DeletionOverview }): R
         confirmLabel={t('confirmation.confirm')}
         cancelLabel={t('confirmation.keep')}
         mutation={requestDeletion}
-        onConfirm={fileRequest}
+        onConfirm={submitRequest}
         onClose={() => setIsConfirming(false)}
       >
         <DeletionScope />

@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { DeletionOverview } from '@/api/generated';
 import { buildDeletionOverview } from '@/testing/fixtures/privacy';
 import { pressButton } from '@/testing/interactions';
-import { mockEndpoint, mockRefusal } from '@/testing/mockServer';
+import { mockEndpoint, mockOutage, mockRefusal } from '@/testing/mockServer';
 import { renderApp } from '@/testing/renderApp';
 
 const OPEN_REQUEST = { deletionStatus: 'requested', dueAt: '2027-01-15T12:00:00Z' } as const;
@@ -67,4 +67,25 @@ it('cancels an open request', async () => {
 
   await screen.findByText(/Request cancelled/);
   expect(screen.queryByText('Requested')).toBeNull();
+});
+
+it('uses a new idempotency key after cancelling a request whose response was lost', async () => {
+  await renderOverview();
+  const lostRequests = mockOutage('post', '/me/deletion');
+  mockEndpoint('delete', '/me/deletion', buildDeletionOverview());
+  await pressButton('Delete my data');
+  mockEndpoint('get', '/me/deletion', buildDeletionOverview(OPEN_REQUEST));
+  await pressButton('Confirm deletion');
+  await screen.findByText('Requested');
+  mockEndpoint('get', '/me/deletion', buildDeletionOverview());
+  await pressButton('Cancel request');
+  const requests = mockEndpoint('post', '/me/deletion', buildDeletionOverview(OPEN_REQUEST));
+
+  await pressButton('Delete my data');
+  await pressButton('Confirm deletion');
+
+  await waitFor(() => expect(requests).toHaveLength(1));
+  expect(requests[0].headers.get('Idempotency-Key')).not.toBe(
+    lostRequests[0].headers.get('Idempotency-Key'),
+  );
 });

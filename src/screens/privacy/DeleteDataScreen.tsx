@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { DeletionOverview } from '@/api/generated';
 import { useDeletionOverview } from '@/api/privacy.api';
 import { DeletionBlockers } from '@/components/privacy/DeletionBlockers';
-import { DeletionButtons } from '@/components/privacy/DeletionButtons';
+import { CancelDeletionButton, RequestDeletionButton } from '@/components/privacy/DeletionButtons';
 import { DeletionProgress } from '@/components/privacy/DeletionProgress';
 import { DeletionScope } from '@/components/privacy/DeletionScope';
 import { OpenItems } from '@/components/privacy/OpenItems';
@@ -24,10 +24,18 @@ export function DeleteDataScreen(): ReactNode {
     <ScrollScreen
       header={t('deletion.title')}
       queries={[query]}
-      footer={query.data && <DeletionButtons overview={query.data} />}
+      footer={query.data && renderMainAction(query.data)}
     >
       <QueryContent query={query}>{(overview) => <Overview overview={overview} />}</QueryContent>
     </ScrollScreen>
+  );
+}
+
+function renderMainAction({ deletionStatus, blockers }: DeletionOverview): ReactNode {
+  return deletionStatus === 'requested' ? (
+    <CancelDeletionButton />
+  ) : (
+    <RequestDeletionButton isBlocked={blockers.length > 0} />
   );
 }
 
