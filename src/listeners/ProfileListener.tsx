@@ -1,16 +1,18 @@
-import { useEffect } from 'react';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
 
 import { useCurrencies, useFxRates } from '@/api/reference.api';
 import { useSession, useUpdateProfile } from '@/api/session.api';
 import { getAuthSession, setAuthSession } from '@/store/auth.store';
 import { getDeviceTimeZone } from '@/utils/locale';
 
-/** Keeps the phone and the worker's profile in step. */
+/** Copies `awaiting` from the server to the auth store, and the phone's time zone to the server. */
 export function ProfileListener(): null {
   const { data: session } = useSession();
   const { mutate: updateProfile } = useUpdateProfile();
   const isAwaitingInvitation = session?.awaiting;
   const profileTimeZone = session?.user.timeZone;
+  const timeZone = useDeviceTimeZone();
 
   // Forms need these while offline, so they are loaded before any form opens.
   useCurrencies();
@@ -24,11 +26,15 @@ export function ProfileListener(): null {
   }, [isAwaitingInvitation]);
 
   useEffect(() => {
-    const timeZone = getDeviceTimeZone();
     if (timeZone && profileTimeZone && timeZone !== profileTimeZone) {
       updateProfile({ timeZone });
     }
-  }, [profileTimeZone, updateProfile]);
+  }, [profileTimeZone, timeZone, updateProfile]);
 
   return null;
+}
+
+/** Read again on each return to the foreground, since the app can stay open during a journey. */
+function useDeviceTimeZone(): string | undefined {
+  return useSyncExternalStore(focusManager.subscribe, getDeviceTimeZone);
 }
