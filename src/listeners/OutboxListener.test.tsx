@@ -80,16 +80,17 @@ describe('delivery', () => {
     expect(screen.getByRole('heading', { name: 'Drafts' })).toBeVisible();
   });
 
-  it.each([422, 500])('continues with the next item after status %i', async (status) => {
+  it.each([
+    [422, 1],
+    [500, ATTEMPTS_PER_DELIVERY],
+  ])('continues with the next item after status %i', async (status, attemptCount) => {
     const requests = mockRefusal('post', '/expenses', {}, status);
     await storeItems(buildExpenseItem(), buildExpenseItem({ id: 'item-2', savedAt: 2 }));
 
     await renderApp();
 
-    await waitFor(() => expect(listIdempotencyKeys(requests)).toContain('item-2'));
-    await waitFor(() =>
-      expect(requests).toHaveLength(status === 500 ? 2 * ATTEMPTS_PER_DELIVERY : 2),
-    );
+    await waitFor(() => expect(requests).toHaveLength(2 * attemptCount));
+    expect(listIdempotencyKeys(requests)).toContain('item-2');
   });
 
   it('sends the edited version of an item that was open when the phone reconnected', async () => {
@@ -112,6 +113,8 @@ describe('delivery', () => {
 });
 
 describe('an item with an unknown outcome', () => {
+  afterEach(() => jest.useRealTimers());
+
   it('is sent with the same key after a restart', async () => {
     await renderAfterOutage();
     unmountApp();
@@ -124,12 +127,11 @@ describe('an item with an unknown outcome', () => {
   });
 
   it('is sent again after the retry interval', async () => {
-    const intervals = jest.spyOn(globalThis, 'setInterval').mock.calls;
+    jest.useFakeTimers({ advanceTimers: true });
     await renderAfterOutage();
     const requests = mockAcceptance();
 
-    const [onInterval] = intervals.find(([, delay]) => delay === OUTBOX_RETRY_INTERVAL_MS)!;
-    await act(async () => onInterval());
+    await act(() => jest.advanceTimersByTimeAsync(OUTBOX_RETRY_INTERVAL_MS));
 
     await waitUntilOutboxIsEmpty();
     expect(requests).toHaveLength(1);

@@ -27,6 +27,8 @@ async function swipeToPhysicalCard() {
 }
 
 describe('reveal', () => {
+  afterEach(() => jest.useRealTimers());
+
   async function renderRevealedCard() {
     mockEndpoint('post', '/cards/virtual-1/reveal', DETAILS);
     const services = await renderCards();
@@ -73,11 +75,10 @@ describe('reveal', () => {
   });
 
   it('hides the details after the timeout', async () => {
-    const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
+    jest.useFakeTimers({ advanceTimers: true });
     await renderRevealedCard();
-    const timer = setTimeoutSpy.mock.calls.find(([, delay]) => delay === REVEAL_TIMEOUT_MS);
 
-    act(() => timer?.[0]());
+    await act(() => jest.advanceTimersByTimeAsync(REVEAL_TIMEOUT_MS));
 
     expect(screen.queryByText(FORMATTED_NUMBER)).toBeNull();
   });

@@ -1,7 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import moment from 'moment';
 
-import { buildPolicy, buildPolicyQuote, PLAN } from '@/testing/fixtures/insurance';
+import {
+  buildPolicy,
+  buildPolicyQuote,
+  CHILD_BIRTH_DATE,
+  PLAN,
+} from '@/testing/fixtures/insurance';
 import { fillField, pickDate, pressButton, pressControl } from '@/testing/interactions';
 import { mockEndpoint, mockOutage } from '@/testing/mockServer';
 import { renderApp, setOnline } from '@/testing/renderApp';
@@ -44,7 +49,7 @@ it('offers no seventh dependent', async () => {
   await choosePlan();
 
   for (const name of ['Ada', 'Bem', 'Chi', 'Dayo', 'Efe', 'Femi']) {
-    await addChild(name, '2020-05-04');
+    await addChild(name, CHILD_BIRTH_DATE);
   }
 
   expect(await screen.findByText('A policy covers up to 6 dependents.')).toBeVisible();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Policy } from '@/api/generated';
-import { buildPolicy, DEPENDENT, PLAN } from '@/testing/fixtures/insurance';
+import { buildPolicy, CHILD_BIRTH_DATE, DEPENDENT, PLAN } from '@/testing/fixtures/insurance';
 import { fillField, pickDate, pressButton } from '@/testing/interactions';
 import { mockEndpoint, mockRefusal } from '@/testing/mockServer';
 import { renderApp } from '@/testing/renderApp';
@@ -18,7 +18,7 @@ it('adds a dependent at the displayed price', async () => {
   await openPolicy({ newDependentCents: 1500 });
   await pressButton('Add a dependent');
   await fillField('Full name', 'Tobi');
-  await pickDate('Date of birth', '2020-05-04');
+  await pickDate('Date of birth', CHILD_BIRTH_DATE);
 
   await pressButton('Pay $15.00 and add');
 
@@ -26,7 +26,7 @@ it('adds a dependent at the displayed price', async () => {
   expect(requests[0]?.body).toEqual({
     name: 'Tobi',
     relation: 'child',
-    birthDate: '2020-05-04',
+    birthDate: CHILD_BIRTH_DATE,
     expectedChargeCents: 1500,
   });
 });

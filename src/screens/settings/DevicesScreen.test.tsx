@@ -28,8 +28,8 @@ it('removes a device from the list after signing it out', async () => {
 
   await pressButton('Sign out this device');
 
-  await waitFor(() => expect(screen.queryByText('Pixel 10')).not.toBeOnTheScreen());
   expect(await screen.findByText('Device signed out')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('Pixel 10')).not.toBeOnTheScreen());
   expect(requests).toHaveLength(1);
 });
 

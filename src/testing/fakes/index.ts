@@ -1,3 +1,6 @@
+// A signed-in app opens the socket for live updates.
+import './webSocket';
+
 import type { Services } from '@/services';
 
 import { createFakeCrashReportService } from './crashReports';
