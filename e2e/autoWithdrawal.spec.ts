@@ -1,5 +1,5 @@
 import { confirmIdentity, getFact, getText, pressButton } from './support/app';
-import { chooseShareForWise, runPayday } from './support/autoWithdrawal';
+import { choosePercentageForWise, runPayday } from './support/autoWithdrawal';
 import { expect, test } from './support/fixtures';
 import { signInWithWiseDestination } from './support/withdrawals';
 
@@ -7,7 +7,7 @@ test('auto-withdraw sends 75% of the next pay and leaves the earlier balance', a
   const worker = await signInWithWiseDestination(page, 30_000);
   await page.goto('/auto-withdraw');
   await pressButton(page, 'Set up auto-withdraw');
-  await chooseShareForWise(page, '75%');
+  await choosePercentageForWise(page, '75%');
   await pressButton(page, 'Turn on');
   await confirmIdentity(page);
   await getText(page, '75% of your pay').waitFor();

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { expect, OPERATOR_EMAIL, test } from './support/fixtures';
+import { getEmailedLink } from './support/server';
 import { generateTotpCode } from './support/totp';
 
 const PASSWORD = 'correct horse battery staple';
@@ -24,9 +25,7 @@ async function addEmployer(page: Page) {
 /** Follows the emailed link in a new session, and returns the authenticator's setup key. */
 async function acceptInvitation(page: Page, email: string) {
   await page.context().clearCookies();
-  const response = await page.request.get('/dev/mail/messages', { params: { to: email } });
-  const [message] = (await response.json()) as [{ links: [string] }];
-  await page.goto(message.links[0]);
+  await page.goto(await getEmailedLink(page, email));
   await page.getByLabel('New password', { exact: true }).fill(PASSWORD);
   await page.getByLabel('New password (again)').fill(PASSWORD);
   await page.getByRole('button', { name: 'Save password' }).click();

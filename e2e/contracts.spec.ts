@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import { SERVER_URL } from './support/addresses';
 import {
   confirmIdentity,
   fillField,
@@ -12,6 +11,7 @@ import {
   signInAsNewWorker,
 } from './support/app';
 import { expect, test } from './support/fixtures';
+import { getEmailedLink } from './support/server';
 
 test('a signature records the SHA-256 of the document that was read', async ({ page }) => {
   const { email, fullName } = await signInAsNewWorker(page);
@@ -42,10 +42,7 @@ test('the emailed link delivers a contract to an unconfirmed address', async ({ 
   await page.reload();
   await pressButton(page, 'Email me a link');
   await getText(page, 'Check your inbox').waitFor();
-  const mailbox = await page.request.get(`${SERVER_URL}/dev/mail/messages?to=${email}`);
-  const [message] = await mailbox.json();
-
-  await page.goto(message.links[0]);
+  await page.goto(await getEmailedLink(page, email));
   const appLink = await page.getByRole('link', { name: 'Open Fernpay' }).getAttribute('href');
   await page.goto(String(appLink).replace('fernpay:/', ''));
   await pressButton(page, 'Continue');

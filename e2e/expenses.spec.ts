@@ -20,6 +20,9 @@ import {
 } from './support/expenses';
 import { expect, test } from './support/fixtures';
 
+// The outbox retries every 15 seconds.
+const OUTBOX_RETRY_TIMEOUT_MS = 60_000;
+
 async function listServerExpenses(page: Page) {
   return (await callApi(page, 'GET', '/expenses')).results;
 }
@@ -101,12 +104,12 @@ test('an expense whose responses are lost is submitted once', async ({ page }) =
     await route.abort();
   });
   await pressButton(page, 'Submit');
-  await getText(page, /we’ll keep trying/).waitFor();
+  await getText(page, 'Waiting to send').waitFor();
   expect(await listServerExpenses(page)).toHaveLength(1);
 
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 
-  await expect(getText(page, 'Expense submitted')).toBeVisible();
+  await expect(getText(page, 'Waiting to send')).toBeHidden({ timeout: OUTBOX_RETRY_TIMEOUT_MS });
   expect(await listServerExpenses(page)).toHaveLength(1);
 });
 

@@ -11,13 +11,13 @@ import {
   signInAsNewWorker,
 } from './support/app';
 import { expect, test } from './support/fixtures';
-import { buyPolicy, chooseHealthPlus, fillDependent } from './support/insurance';
+import { buyPolicy, CHILD_BIRTH_DATE, chooseHealthPlus, fillDependent } from './support/insurance';
 
 async function reviewPurchase(page: Page, childNames: string[] = []) {
   await chooseHealthPlus(page);
   await pressButton(page, 'Continue with Health Plus');
   for (const name of childNames) {
-    await fillDependent(page, name, '2020-05-04');
+    await fillDependent(page, name, CHILD_BIRTH_DATE);
     await pressButton(page, 'Add');
   }
   await pressButton(page, 'Review total');
@@ -66,7 +66,8 @@ test('a retry after a lost response charges once', async ({ page }) => {
   await pressButton(page, 'Pay $80.00');
 
   await getText(page, 'You’re covered').waitFor();
-  expect(attemptCount).toBe(2);
+  // A live update can show the result before the retry is sent.
+  await expect.poll(() => attemptCount).toBe(2);
   expect(await getAvailableCents(page)).toBe(42_000);
 });
 

@@ -2,7 +2,6 @@ import { execFileSync } from 'node:child_process';
 
 import type { Page } from '@playwright/test';
 
-import config from '../playwright.config';
 import { SERVER_URL } from './support/addresses';
 import {
   getButton,
@@ -13,6 +12,8 @@ import {
   signInAsNewWorker,
 } from './support/app';
 import { expect, test } from './support/fixtures';
+import { signInOnOtherDevice } from './support/server';
+import config from '../playwright.config';
 
 /** Signs in and waits for the socket, so that only a live update can change Home afterwards. */
 async function openHome(page: Page) {
@@ -78,8 +79,7 @@ test('marking all as read clears the badge', async ({ page }) => {
 
 test('an open app signs out when another device ends its session', async ({ page }) => {
   const { idToken } = await openHome(page);
-  const signIn = await page.request.post(`${SERVER_URL}/session`, { data: { idToken } });
-  const headers = { Authorization: `Bearer ${(await signIn.json()).sessionToken}` };
+  const headers = await signInOnOtherDevice(page, idToken);
 
   await page.request.delete(`${SERVER_URL}/devices`, { headers });
 

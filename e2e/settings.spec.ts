@@ -11,11 +11,12 @@ import {
   signInAsSeededWorker,
 } from './support/app';
 import { expect, test } from './support/fixtures';
+import { signInOnOtherDevice } from './support/server';
 
 const TAB_NAMES = ['Home', 'Cards', 'Expenses', 'Work'];
 
 /** Returns the share of the screen's pixels, from 0 to 1, that are darker than mid-grey. */
-async function measureDarkShare(page: Page) {
+async function measureDarkPixelRatio(page: Page) {
   const screenshot = await page.screenshot();
   return page.evaluate(async (base64) => {
     const image = new Image();
@@ -39,7 +40,7 @@ test('Acceptance 11: every tab is dark with the System theme on a dark phone', a
     await expect(page.getByRole('tab', { name: tabName, selected: true })).toBeVisible();
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
 
-    expect(await measureDarkShare(page), tabName).toBeGreaterThan(0.9);
+    expect(await measureDarkPixelRatio(page), tabName).toBeGreaterThan(0.9);
   }
 });
 
@@ -52,7 +53,7 @@ test('the Light theme overrides a dark phone after a restart', async ({ page }) 
   await page.reload();
 
   await expect(page.getByRole('radio', { name: 'Light' })).toBeChecked();
-  expect(await measureDarkShare(page)).toBeLessThan(0.1);
+  expect(await measureDarkPixelRatio(page)).toBeLessThan(0.1);
 });
 
 test('a changed name shows in Settings', async ({ page }) => {
@@ -70,10 +71,7 @@ test('a changed name shows in Settings', async ({ page }) => {
 
 test('a device that is signed out remotely gets 401', async ({ page }) => {
   const { idToken } = await signInAsNewWorker(page);
-  const signIn = await page.request.post(`${SERVER_URL}/session`, {
-    data: { idToken, deviceName: 'Pixel 10' },
-  });
-  const headers = { Authorization: `Bearer ${(await signIn.json()).sessionToken}` };
+  const headers = await signInOnOtherDevice(page, idToken, 'Pixel 10');
   await page.goto('/settings/devices');
 
   await pressButton(page, 'Sign out Pixel 10');

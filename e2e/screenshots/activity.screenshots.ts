@@ -7,7 +7,7 @@ import {
   signInAsSeededWorker,
 } from '../support/app';
 import { test } from '../support/fixtures';
-import { captureQueryStates, captureScreen } from '../support/screenshots';
+import { captureQueryStates, captureScreen, LONG_NAME } from '../support/screenshots';
 
 test('sign-in', async ({ page }) => {
   await page.goto('/');
@@ -40,8 +40,7 @@ test('home without transactions', async ({ page }) => {
 });
 
 test('home with a long name and a nine-digit amount', async ({ page }) => {
-  const fullName = 'Oluwadamilaremilekunayo Nguyễn-Featherstonehaugh';
-  await signInAsNewWorker(page, { fullName, balanceCents: 987_654_321 });
+  await signInAsNewWorker(page, { fullName: LONG_NAME, balanceCents: 987_654_321 });
   await getText(page, 'Recent activity').waitFor();
   await captureScreen(page, 'activity/home-long');
 });

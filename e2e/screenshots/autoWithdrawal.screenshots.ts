@@ -6,7 +6,7 @@ import {
   getText,
   pressButton,
 } from '../support/app';
-import { chooseShareForWise, runPayday } from '../support/autoWithdrawal';
+import { choosePercentageForWise, runPayday } from '../support/autoWithdrawal';
 import { test } from '../support/fixtures';
 import { captureQueryStates, captureScreen } from '../support/screenshots';
 import { signInWithWiseDestination } from '../support/withdrawals';
@@ -24,7 +24,7 @@ test('auto-withdraw', async ({ page }) => {
   await getText(page, 'Choose where to send your pay.').waitFor();
   await captureScreen(page, 'autoWithdrawal/form-invalid');
 
-  await chooseShareForWise(page, '75%');
+  await choosePercentageForWise(page, '75%');
   await captureScreen(page, 'autoWithdrawal/form');
 
   await pressButton(page, 'Turn on');

@@ -18,7 +18,12 @@ import {
   submitCardOrder,
 } from '../support/cards';
 import { OPERATOR_EMAIL, test } from '../support/fixtures';
-import { captureConsolePage, captureQueryStates, captureScreen } from '../support/screenshots';
+import {
+  captureConsolePage,
+  captureQueryStates,
+  captureScreen,
+  LONG_NAME,
+} from '../support/screenshots';
 
 test('cards', async ({ page }) => {
   await signInAsSeededWorker(page);
@@ -56,8 +61,10 @@ test('no card', async ({ page }) => {
 });
 
 test('frozen card with a long name, at a high limit', async ({ page }) => {
-  const fullName = 'Oluwadamilaremilekunayo Nguyễn-Featherstonehaugh';
-  const { email } = await signInAsNewWorker(page, { fullName, balanceCents: 987_654_321 });
+  const { email } = await signInAsNewWorker(page, {
+    fullName: LONG_NAME,
+    balanceCents: 987_654_321,
+  });
   const [card] = await callApi(page, 'GET', '/cards');
   await callApi(page, 'POST', `/cards/${card.id}/limit`, { limitMonthlyCents: 100_000_000 });
   await postDevTool(page, 'card-spends', { email, amountMinor: 100_000_000 });

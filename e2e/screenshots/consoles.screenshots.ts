@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { EMPLOYER_ADMIN_EMAIL, OPERATOR_EMAIL, test } from '../support/fixtures';
+import { previewContractImport } from '../support/payroll';
 import { captureConsolePage } from '../support/screenshots';
 
-const IMPORT_HEADER = 'email,full_name,role,type,start_date,base_salary,pay_currency,pay_frequency';
 const ROW_ID = /^([\da-f-]{36}|\d+|[A-Z]{3}|bank|wise|paypal|payoneer|crypto)$/;
 
 /** Returns one name for the paths that differ only in the row that they show. */
@@ -53,13 +53,7 @@ test('contract import', async ({ openConsole }) => {
     errors: 'zoe,Zoë Müller,Designer,intern,01/04/2027,4200.50,EUR,monthly',
   };
   for (const [state, row] of Object.entries(rowsByState)) {
-    await page.goto('/console/contracts/contract/import/');
-    await page.getByLabel('CSV or XLSX file').setInputFiles({
-      name: 'hires.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from(`${IMPORT_HEADER}\n${row}`),
-    });
-    await page.getByRole('button', { name: 'Preview' }).click();
+    await previewContractImport(page, [row]);
     await page.getByRole('heading', { name: /Contracts to import|Cells to fix/ }).waitFor();
     await captureConsolePage(page, `consoles/import-${state}`);
   }

@@ -7,20 +7,23 @@ import {
   signInAsSeededWorker,
 } from '../support/app';
 import { OPERATOR_EMAIL, test } from '../support/fixtures';
-import { buyPolicy, chooseHealthPlus, fillDependent } from '../support/insurance';
-import { captureConsolePage, captureQueryStates, captureScreen } from '../support/screenshots';
-
-const LONG_NAME = 'Oluwadamilare Nguyễn-Featherstonehaugh Jr';
+import { buyPolicy, CHILD_BIRTH_DATE, chooseHealthPlus, fillDependent } from '../support/insurance';
+import {
+  captureConsolePage,
+  captureQueryStates,
+  captureScreen,
+  LONG_NAME,
+} from '../support/screenshots';
 
 test('insurance purchase', async ({ page }) => {
   await signInAsNewWorker(page, { balanceCents: 12_000 });
   await chooseHealthPlus(page);
   await captureScreen(page, 'insurance/plans');
   await pressButton(page, 'Continue with Health Plus');
-  await fillDependent(page, LONG_NAME, '2020-05-04');
+  await fillDependent(page, LONG_NAME, CHILD_BIRTH_DATE);
   await captureScreen(page, 'insurance/dependent-form');
   await pressButton(page, 'Add');
-  await fillDependent(page, 'Zara Morgan', '2017-09-03');
+  await fillDependent(page, 'Zara Morgan', CHILD_BIRTH_DATE);
   await pressButton(page, 'Add');
   await captureScreen(page, 'insurance/dependents');
 

@@ -3,7 +3,6 @@ import {
   getFact,
   getText,
   postDevTool,
-  pressButton,
   signInAsNewWorker,
   signInAsSeededWorker,
 } from '../support/app';
@@ -15,9 +14,12 @@ import {
   previewNextRun,
   recordDeposit,
 } from '../support/payroll';
-import { captureConsolePage, captureQueryStates, captureScreen } from '../support/screenshots';
-
-const LONG_NAME = 'Oluwadamilaremilekunayo Nguyễn-Featherstonehaugh';
+import {
+  captureConsolePage,
+  captureQueryStates,
+  captureScreen,
+  LONG_NAME,
+} from '../support/screenshots';
 
 test('payslips', async ({ page }) => {
   await signInAsSeededWorker(page);

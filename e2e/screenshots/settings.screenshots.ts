@@ -1,4 +1,3 @@
-import { SERVER_URL } from '../support/addresses';
 import {
   fillField,
   getButton,
@@ -8,7 +7,8 @@ import {
   signInAsSeededWorker,
 } from '../support/app';
 import { test } from '../support/fixtures';
-import { captureQueryStates, captureScreen } from '../support/screenshots';
+import { captureQueryStates, captureScreen, LONG_NAME } from '../support/screenshots';
+import { signInOnOtherDevice } from '../support/server';
 
 test('settings and help', async ({ page }) => {
   await signInAsSeededWorker(page);
@@ -23,7 +23,7 @@ test('settings and help', async ({ page }) => {
 });
 
 test('profile', async ({ page }) => {
-  await signInAsNewWorker(page, { fullName: 'Oluwadamilaremilekun Nguyễn-Featherstone' });
+  await signInAsNewWorker(page, { fullName: LONG_NAME });
   await page.goto('/settings/profile');
   await getButton(page, /^Country/).waitFor();
   await captureScreen(page, 'settings/profile');
@@ -37,7 +37,7 @@ test('profile', async ({ page }) => {
 test('devices', async ({ page }) => {
   const { idToken } = await signInAsNewWorker(page);
   for (const deviceName of ['Pixel 10', 'iPhone 17 Pro']) {
-    await page.request.post(`${SERVER_URL}/session`, { data: { idToken, deviceName } });
+    await signInOnOtherDevice(page, idToken, deviceName);
   }
   await captureQueryStates(page, 'settings/devices', {
     link: '/settings/devices',

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { SERVER_URL } from './addresses';
 import { postDevTool, pressButton, type TestWorker } from './app';
 
-export async function chooseShareForWise(page: Page, percentage: string) {
+export async function choosePercentageForWise(page: Page, percentage: string) {
   await pressButton(page, 'Send to');
   await pressButton(page, /^Wise · EUR/);
   await page.getByRole('radio', { name: 'Percentage' }).click();

@@ -4,10 +4,10 @@ import moment from 'moment';
 import { callApi, fillField, openTab, pressButton } from './app';
 
 /** Draws a receipt for 12.40 GBP from Café Lumen, dated today. */
-export async function drawReceipt(page: Page) {
-  const canvas = await page.context().newPage();
-  await canvas.setViewportSize({ width: 620, height: 760 });
-  await canvas.setContent(`
+async function drawReceipt(page: Page) {
+  const receiptPage = await page.context().newPage();
+  await receiptPage.setViewportSize({ width: 620, height: 760 });
+  await receiptPage.setContent(`
     <body style="margin: 48px; background: #faf7ef; font: 28px/1.6 monospace">
       <h1 style="text-align: center">Café Lumen</h1>
       <p>14 Floral Street, London<br />${moment.utc().format('DD MMM YYYY')}</p>
@@ -17,8 +17,8 @@ export async function drawReceipt(page: Page) {
       <pre><b>TOTAL           12.40 GBP</b></pre>
       <p style="text-align: center">Thank you</p>
     </body>`);
-  const buffer = await canvas.screenshot();
-  await canvas.close();
+  const buffer = await receiptPage.screenshot();
+  await receiptPage.close();
   return { name: 'receipt.png', mimeType: 'image/png', buffer };
 }
 

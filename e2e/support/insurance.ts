@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
+import moment from 'moment';
 
 import { callApi, fillField, openTab, pickDate, pressButton } from './app';
+
+export const CHILD_BIRTH_DATE = moment.utc().subtract(6, 'years').format('YYYY-MM-DD');
 
 export async function chooseHealthPlus(page: Page) {
   await openTab(page, 'Work');

@@ -4,24 +4,26 @@ import { pressButton } from './app';
 
 export const PAYROLL_PATH = '/console/payroll/payrollrun/';
 
+export async function previewContractImport(consolePage: Page, rows: string[]) {
+  const header = 'email,full_name,role,type,start_date,base_salary,pay_currency,pay_frequency';
+  await consolePage.goto('/console/contracts/contract/import/');
+  await consolePage.getByLabel('CSV or XLSX file').setInputFiles({
+    name: 'hires.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from([header, ...rows].join('\n')),
+  });
+  await pressButton(consolePage, 'Preview');
+}
+
 /** Imports signed contracts of $1,000 a week, so that a working day is worth $200 on any date. */
 export async function importWeeklyContracts(
   consolePage: Page,
   workers: { email: string; fullName: string }[],
 ) {
-  const lines = [
-    'email,full_name,role,type,start_date,base_salary,pay_currency,pay_frequency',
-    ...workers.map(
-      ({ email, fullName }) => `${email},${fullName},Engineer,ongoing,2026-01-05,1000,USD,weekly`,
-    ),
-  ];
-  await consolePage.goto('/console/contracts/contract/import/');
-  await consolePage.getByLabel('CSV or XLSX file').setInputFiles({
-    name: 'hires.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(lines.join('\n')),
-  });
-  await pressButton(consolePage, 'Preview');
+  const rows = workers.map(
+    ({ email, fullName }) => `${email},${fullName},Engineer,ongoing,2026-01-05,1000,USD,weekly`,
+  );
+  await previewContractImport(consolePage, rows);
   await consolePage.getByLabel('Already signed elsewhere').check();
   await pressButton(consolePage, 'Import and invite');
   await consolePage.getByText(`Imported ${workers.length} contract`).waitFor();

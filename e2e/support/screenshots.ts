@@ -3,6 +3,8 @@ import type { Page } from '@playwright/test';
 import { SERVER_URL } from './addresses';
 import { getButton, getText } from './app';
 
+export const LONG_NAME = 'Oluwadamilaremilekunayo Nguyễn-Featherstonehaugh';
+
 const OUTPUT_DIRECTORY = 'screenshots';
 const PHONE_VIEWPORTS = [
   { width: 320, height: 568 },
