@@ -2,6 +2,14 @@ from typing import Any
 
 import environ
 
+SESSION_PARAMETERS = [
+    "lock_timeout=60s",
+    # Releases the locks of a machine that vanished without disconnecting.
+    "idle_in_transaction_session_timeout=5min",
+    # PostgreSQL can spend seconds compiling a console query that runs in milliseconds.
+    "jit=off",
+]
+
 
 def build_database_settings(url: str, *, pool_size: int) -> dict[str, Any]:
     """Return a DATABASES entry with a connection pool.
@@ -22,7 +30,6 @@ def build_database_settings(url: str, *, pool_size: int) -> dict[str, Any]:
             # After this, the next request reconnects. The default backs off for up to 5 minutes.
             "reconnect_timeout": 5,
         },
-        # The second timeout releases the locks of a machine that vanished without disconnecting.
-        "options": "-c lock_timeout=60s -c idle_in_transaction_session_timeout=5min",
+        "options": " ".join(f"-c {parameter}" for parameter in SESSION_PARAMETERS),
     }
     return database
