@@ -11,7 +11,7 @@ from django.db import transaction
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
-from fernpay.contracts.models import Contract
+from fernpay.contracts.models import Contract, ContractStatus
 from fernpay.contracts.selectors import resolve_signed_contract
 from fernpay.core.amount_parser import parse_amount
 from fernpay.core.dates import format_date
@@ -113,7 +113,8 @@ def _get_details(expense: Expense) -> ExpenseDetails:
 
 
 def _apply_details(expense: Expense, details: ExpenseDetails, *, today: datetime.date) -> None:
-    _validate_date(details.date, contract=expense.contract, today=today)
+    _validate_age(details.date, today=today)
+    _validate_contract_dates(details.date, contract=expense.contract, today=today)
     if details.amount <= 0:
         raise DomainError("invalid_amount", "Enter an amount above zero.", field="amount")
     # With four decimal places, the parser cannot read the point as a thousands separator.
@@ -127,14 +128,25 @@ def _apply_details(expense: Expense, details: ExpenseDetails, *, today: datetime
     expense.ocr_confidence = details.ocr_confidence
 
 
-def _validate_date(day: datetime.date, *, contract: Contract, today: datetime.date) -> None:
+def _validate_age(day: datetime.date, *, today: datetime.date) -> None:
     if day > today:
         raise DomainError("date_in_future", "The date can’t be in the future.", field="date")
     if (today - day).days > MAX_AGE_DAYS:
         reason = f"Expenses older than {MAX_AGE_DAYS} days can’t be claimed."
         raise DomainError("date_too_old", reason, field="date")
+
+
+def _validate_contract_dates(
+    day: datetime.date, *, contract: Contract, today: datetime.date
+) -> None:
+    """A contract that is over accepts only the dates within it."""
     start_date, end_date = contract.start_date, contract.end_date
-    if end_date and end_date < today and not start_date <= day <= end_date:
+    if end_date is None or (contract.status == ContractStatus.ACTIVE and today <= end_date):
+        return
+    if end_date < start_date:
+        reason = "This contract was terminated before it began, so it has no expenses to claim."
+        raise DomainError("date_outside_contract", reason, field="date")
+    if not start_date <= day <= end_date:
         raise DomainError(
             "date_outside_contract",
             f"This contract ran from {format_date(start_date)} to {format_date(end_date)}. "

@@ -4,6 +4,7 @@ from functools import partial
 import pytest
 
 from fernpay.contracts.models import ContractStatus
+from fernpay.contracts.services.endings import terminate_contract
 from fernpay.contracts.tests.factories import ContractFactory
 from fernpay.core.tests.concurrency import run_concurrently
 from fernpay.expenses.models import Expense
@@ -78,6 +79,18 @@ def test_ended_contract_accepts_only_dates_within_it(post_expense, worker, day, 
     )
 
     assert post_expense(contractId=ended_contract.id, date=day).status_code == expected_status
+
+
+@pytest.mark.parametrize("start_date", [date(2027, 3, 1), date(2027, 4, 1)])
+def test_contract_terminated_today_refuses_a_date_before_its_start(
+    post_expense, worker, start_date
+):
+    terminated_contract = ContractFactory(user=worker, start_date=start_date)
+    terminate_contract(contract=terminated_contract, note="Role closed")
+
+    response = post_expense(contractId=terminated_contract.id, date="2027-02-26")
+
+    assert response.json()["code"] == "date_outside_contract"
 
 
 def test_contract_id_is_required_with_two_contracts(post_expense, worker):
