@@ -44,6 +44,8 @@ def reject_time_off(
 @transaction.atomic
 def revoke_time_off(*, time_off: TimeOffRequest, reviewer: StaffUser, note: str) -> TimeOffRequest:
     """Cancel approved leave, which restores its days."""
+    if not note.strip():
+        raise DomainError("note_required", "Say why you are revoking it.", field="note")
     time_off = lock_time_off(time_off)
     if time_off.status != TimeOffStatus.APPROVED:
         raise DomainError("time_off_not_approved", "Only approved leave can be revoked.")

@@ -67,6 +67,13 @@ def test_revoking_restores_the_days(review, time_off, contract):
     assert compute_remaining_days(contract=contract, year=2027) == 20
 
 
+def test_revocation_requires_a_note(review, time_off):
+    approve_time_off(**review)
+
+    with raises_domain_error("note_required"):
+        revoke_time_off(time_off=time_off, reviewer=review["reviewer"], note=" ")
+
+
 def test_pending_request_cannot_be_revoked(time_off):
     with raises_domain_error("time_off_not_approved"):
         revoke_time_off(time_off=time_off, reviewer=StaffUserFactory(), note="Moved to April.")
