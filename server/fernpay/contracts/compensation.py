@@ -1,6 +1,5 @@
 from dataclasses import dataclass
 from datetime import date
-from fractions import Fraction
 
 from fernpay.contracts.models import (
     Allowance,
@@ -9,7 +8,7 @@ from fernpay.contracts.models import (
     ContractType,
     SalaryChange,
 )
-from fernpay.contracts.pay_calendar import PERIODS_PER_YEAR, get_next_payday, get_salary_minor
+from fernpay.contracts.pay_calendar import PERIODS_PER_MONTH, get_next_payday, get_salary_minor
 from fernpay.core.money import round_half_up
 
 
@@ -27,8 +26,8 @@ class Compensation:
 
     @property
     def monthly_salary_minor(self) -> int:
-        period_count = PERIODS_PER_YEAR[self.contract.pay_frequency]
-        return round_half_up(Fraction(self.base_salary_minor * period_count, 12))
+        period_count = PERIODS_PER_MONTH[self.contract.pay_frequency]
+        return round_half_up(self.base_salary_minor * period_count)
 
     @property
     def total_monthly_minor(self) -> int:

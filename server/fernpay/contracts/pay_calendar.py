@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import date, timedelta
+from fractions import Fraction
 
 from django.utils import timezone
 
@@ -7,10 +8,10 @@ from fernpay.contracts.models import Contract, ContractStatus, ContractType, Pay
 from fernpay.core.dates import ONE_DAY, get_last_working_day, get_month_end
 
 PERIOD_DAY_COUNTS: dict[str, int] = {PayFrequency.WEEKLY: 7, PayFrequency.BIWEEKLY: 14}
-PERIODS_PER_YEAR: dict[str, int] = {
-    PayFrequency.MONTHLY: 12,
-    PayFrequency.BIWEEKLY: 26,
-    PayFrequency.WEEKLY: 52,
+PERIODS_PER_MONTH: dict[str, Fraction] = {
+    PayFrequency.MONTHLY: Fraction(1),
+    PayFrequency.BIWEEKLY: Fraction(26, 12),
+    PayFrequency.WEEKLY: Fraction(52, 12),
 }
 
 

@@ -2,7 +2,6 @@
 
 from collections import Counter
 from datetime import date
-from fractions import Fraction
 from typing import Any, NamedTuple
 
 from dateutil.relativedelta import relativedelta
@@ -20,7 +19,7 @@ from fernpay.contracts.models import (
     PayFrequency,
     SalaryChange,
 )
-from fernpay.contracts.pay_calendar import PERIODS_PER_YEAR, PayPeriod
+from fernpay.contracts.pay_calendar import PERIODS_PER_MONTH, PayPeriod
 from fernpay.core.money import convert_to_usd_cents, round_half_up
 from fernpay.expenses.models import Expense, ExpenseStatus
 from fernpay.fx.services import get_rate
@@ -94,10 +93,7 @@ def _sum_periodic_pay(
         start_date__lte=period.end_date,
     )
     for currency, monthly_minor in _sum_by_currency(allowances).items():
-        yearly_minor = monthly_minor * PERIODS_PER_YEAR[PayFrequency.MONTHLY]
-        amounts_minor[currency] += round_half_up(
-            Fraction(yearly_minor, PERIODS_PER_YEAR[frequency])
-        )
+        amounts_minor[currency] += round_half_up(monthly_minor / PERIODS_PER_MONTH[frequency])
     return amounts_minor
 
 

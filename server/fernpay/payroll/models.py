@@ -1,8 +1,8 @@
-from django.contrib.postgres.constraints import ExclusionConstraint
-from django.contrib.postgres.fields import ArrayField, DateRangeField, RangeBoundary, RangeOperators
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
-from django.db.models import F, Func, Q
+from django.db.models import F, Q
 
+from fernpay.contracts.constraints import build_no_overlap_constraint
 from fernpay.contracts.models import Allowance, Contract, Employer
 from fernpay.contracts.pay_calendar import PayPeriod
 from fernpay.core.dates import format_date
@@ -138,22 +138,8 @@ class Payslip(BaseModel):
             models.Index(fields=["contract", "-created_at", "-id"], name="payslip_newest_first"),
         ]
         constraints = [
-            ExclusionConstraint(
-                name="payslip_no_overlap",
-                expressions=[
-                    ("contract", RangeOperators.EQUAL),
-                    (
-                        Func(
-                            "start_date",
-                            "end_date",
-                            RangeBoundary(inclusive_upper=True),
-                            function="daterange",
-                            output_field=DateRangeField(),
-                        ),
-                        RangeOperators.OVERLAPS,
-                    ),
-                ],
-                condition=Q(start_date__isnull=False),
+            build_no_overlap_constraint(
+                name="payslip_no_overlap", condition=Q(start_date__isnull=False)
             ),
             models.CheckConstraint(
                 condition=Q(end_date__gte=F("start_date")), name="payslip_dates_ordered"

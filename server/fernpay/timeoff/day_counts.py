@@ -6,15 +6,18 @@ from fernpay.core.dates import count_working_days
 HALF_DAY = Decimal("0.5")
 
 
+def count_leave_days(start_date: date, end_date: date, *, half_day: bool) -> Decimal:
+    return count_working_days(start_date, end_date) * (HALF_DAY if half_day else Decimal(1))
+
+
 def count_days_by_year(start_date: date, end_date: date, *, half_day: bool) -> dict[int, Decimal]:
     """Return the days of leave that the range charges to each calendar year."""
-    day_fraction = HALF_DAY if half_day else Decimal(1)
     days_by_year = {}
     for year in range(start_date.year, end_date.year + 1):
         first_day = max(start_date, date(year, 1, 1))
         last_day = min(end_date, date(year, 12, 31))
-        if working_day_count := count_working_days(first_day, last_day):
-            days_by_year[year] = working_day_count * day_fraction
+        if days := count_leave_days(first_day, last_day, half_day=half_day):
+            days_by_year[year] = days
     return days_by_year
 
 

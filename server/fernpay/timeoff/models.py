@@ -1,9 +1,8 @@
-from django.contrib.postgres.constraints import ExclusionConstraint
-from django.contrib.postgres.fields import DateRangeField, RangeBoundary, RangeOperators
 from django.db import models
-from django.db.models import F, Func, Q
+from django.db.models import F, Q
 from django.utils import timezone
 
+from fernpay.contracts.constraints import build_no_overlap_constraint
 from fernpay.contracts.models import Contract
 from fernpay.core.dates import format_date
 from fernpay.core.models import BaseModel
@@ -64,22 +63,8 @@ class TimeOffRequest(BaseModel):
                 name="time_off_half_day_is_one_date",
             ),
             models.CheckConstraint(condition=Q(days__gt=0), name="time_off_days_positive"),
-            ExclusionConstraint(
-                name="time_off_no_overlap",
-                expressions=[
-                    ("contract", RangeOperators.EQUAL),
-                    (
-                        Func(
-                            "start_date",
-                            "end_date",
-                            RangeBoundary(inclusive_upper=True),
-                            function="daterange",
-                            output_field=DateRangeField(),
-                        ),
-                        RangeOperators.OVERLAPS,
-                    ),
-                ],
-                condition=Q(status__in=ACTIVE_STATUSES),
+            build_no_overlap_constraint(
+                name="time_off_no_overlap", condition=Q(status__in=ACTIVE_STATUSES)
             ),
         ]
 

@@ -22,6 +22,7 @@ from fernpay.expenses.selectors import build_duplicate_subquery
 from fernpay.expenses.services.review import approve_expense, reject_expense
 from fernpay.expenses.views import build_receipt_response
 from fernpay.fx.services import find_rate
+from fernpay.payroll.formatting import format_rate
 
 
 @dataclass(frozen=True)
@@ -116,4 +117,4 @@ def describe_conversion(expense: Expense) -> str:
     usd_cents = convert_to_usd_cents(expense.amount_minor, currency=expense.currency, rate=rate)
     if expense.currency == USD:
         return format_money(usd_cents)
-    return f"{format_money(usd_cents)} at {rate.normalize():,f} {expense.currency} per dollar"
+    return f"{format_money(usd_cents)} at {format_rate(rate, expense.currency)}"

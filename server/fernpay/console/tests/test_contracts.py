@@ -32,7 +32,7 @@ def get_url(name, *args):
 
 
 @pytest.fixture(autouse=True)
-def set_today(time_machine):
+def set_clock(time_machine):
     time_machine.move_to(date(2027, 3, 10))
 
 

@@ -9,7 +9,7 @@ from fernpay.timeoff.tests.factories import TimeOffRequestFactory
 
 
 @pytest.fixture(autouse=True)
-def set_today(time_machine):
+def set_clock(time_machine):
     time_machine.move_to(MARCH)
 
 

@@ -2,7 +2,7 @@ import io
 
 import pytest
 from django.core.files.storage import default_storage
-from pypdf import PdfReader, PdfWriter
+from pypdf import PdfWriter
 
 from fernpay.contracts.models import Contract
 from fernpay.contracts.services.documents import MAX_DOCUMENT_BYTES, attach_document, read_document
@@ -11,6 +11,7 @@ from fernpay.contracts.services.signing import sign_contract
 from fernpay.contracts.tests.factories import OfferFactory
 from fernpay.core.errors import DomainError
 from fernpay.core.tests.assertions import raises_domain_error
+from fernpay.core.tests.pdf import extract_text
 
 
 def build_pdf(*, page_count=1, **passwords):
@@ -24,28 +25,23 @@ def build_pdf(*, page_count=1, **passwords):
     return output.getvalue()
 
 
-def extract_text(contract):
-    return PdfReader(io.BytesIO(read_document(contract=contract))).pages[0].extract_text()
-
-
-@pytest.fixture
-def offer(worker):
-    return OfferFactory(user=worker)
+def read_document_text(contract):
+    return extract_text(read_document(contract=contract))
 
 
 def test_rendered_document_states_salary(offer):
-    assert "$3,000.00" in extract_text(offer)
+    assert "$3,000.00" in read_document_text(offer)
 
 
 def test_markup_in_terms_stays_text(db):
-    assert "<b>Lead</b>" in extract_text(OfferFactory(role="<b>Lead</b>"))
+    assert "<b>Lead</b>" in read_document_text(OfferFactory(role="<b>Lead</b>"))
 
 
 def test_document_of_stale_terms_is_not_stored(offer):
     stale_offer = Contract.objects.prefetch_related("allowances").get()
     add_allowance(contract=offer, name="Internet", amount_minor=5_000, frequency="monthly")
 
-    assert "Internet" in extract_text(stale_offer)
+    assert "Internet" in read_document_text(stale_offer)
 
 
 def test_change_of_terms_deletes_outdated_file(offer, django_capture_on_commit_callbacks):

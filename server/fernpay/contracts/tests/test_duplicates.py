@@ -9,11 +9,6 @@ from fernpay.core.tests.assertions import raises_domain_error
 from fernpay.core.tests.concurrency import count_successes, run_concurrently
 
 
-@pytest.fixture(autouse=True)
-def set_clock(time_machine):
-    time_machine.move_to("2027-03-10T12:00Z")
-
-
 @pytest.fixture
 def add_contract(employer):
     def create_signed_contract(**overrides):

@@ -2,19 +2,8 @@ from datetime import date
 
 import pytest
 
-from fernpay.contracts.services.pay_changes import add_allowance, change_salary, end_allowance
+from fernpay.contracts.services.pay_changes import change_salary, end_allowance
 from fernpay.contracts.tests.factories import AllowanceFactory, ContractFactory, OfferFactory
-from fernpay.core.tests.assertions import raises_domain_error
-
-
-@pytest.fixture(autouse=True)
-def start_in_march(time_machine):
-    time_machine.move_to("2027-03-10T12:00Z")
-
-
-@pytest.fixture
-def contract(worker):
-    return ContractFactory(user=worker)
 
 
 def get_employment(client):
@@ -66,12 +55,6 @@ def test_ended_allowance_leaves_monthly_total(api_client, contract):
     assert get_employment(api_client)["totalMonthly"] == "3000.00"
 
 
-def test_new_allowance_starts_with_current_pay_period(contract):
-    allowance = add_allowance(contract=contract, name="Gym", amount_minor=500, frequency="monthly")
-
-    assert allowance.start_date == date(2027, 3, 1)
-
-
 def test_future_salary_is_listed_as_upcoming(api_client, contract):
     change_salary(contract=contract, effective_date=date(2027, 4, 1), base_salary_minor=350_000)
 
@@ -79,11 +62,6 @@ def test_future_salary_is_listed_as_upcoming(api_client, contract):
 
     assert employment["baseSalary"] == "3000.00"
     assert employment["upcomingSalaryChanges"][0]["baseSalary"] == "3500.00"
-
-
-def test_salary_cannot_change_within_pay_period(contract):
-    with raises_domain_error("invalid_date"):
-        change_salary(contract=contract, effective_date=date(2027, 4, 2), base_salary_minor=350_000)
 
 
 def test_employment_omits_unsigned_contract(api_client, worker):

@@ -13,11 +13,6 @@ from fernpay.core.tests.assertions import raises_domain_error
 from fernpay.ledger.tests.factories import create_worker
 
 
-@pytest.fixture(autouse=True)
-def start_in_march(db, time_machine):
-    time_machine.move_to("2027-03-10T12:00Z")
-
-
 @pytest.mark.parametrize(
     ("time_zone", "expected"), [("UTC", "active"), ("Pacific/Auckland", "ended")]
 )

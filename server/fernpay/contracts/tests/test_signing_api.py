@@ -9,11 +9,6 @@ from fernpay.contracts.services.pay_changes import change_salary
 from fernpay.contracts.tests.factories import OfferFactory
 
 
-@pytest.fixture
-def offer(worker):
-    return OfferFactory(user=worker)
-
-
 def download_document(client, contract):
     return client.get(f"/contracts/{contract.id}/document").content
 

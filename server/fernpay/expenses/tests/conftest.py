@@ -25,7 +25,7 @@ def contract(worker):
 
 @pytest.fixture
 def post_expense(api_client, contract):
-    def post(headers=None, **overrides):
+    def send_request(headers=None, **overrides):
         return api_client.post(
             "/expenses",
             {**EXPENSE_BODY, **overrides},
@@ -33,4 +33,4 @@ def post_expense(api_client, contract):
             headers=headers or api_client.build_headers(),
         )
 
-    return post
+    return send_request

@@ -5,8 +5,7 @@ import pytest
 
 from fernpay.core.tests.assertions import raises_domain_error
 from fernpay.core.tests.concurrency import count_successes, run_concurrently
-from fernpay.expenses.models import Expense, ExpenseStatus
-from fernpay.expenses.services.reimbursement import mark_expenses_reimbursed
+from fernpay.expenses.models import Expense
 from fernpay.expenses.services.review import approve_expense, reject_expense
 from fernpay.expenses.tests.factories import ExpenseFactory
 from fernpay.fx.tests.factories import set_rates
@@ -78,18 +77,3 @@ def test_one_of_two_concurrent_decisions_succeeds():
     )
 
     assert count_successes(results) == 1
-
-
-def test_approved_expense_is_marked_reimbursed():
-    expense = ExpenseFactory(status=ExpenseStatus.APPROVED)
-
-    mark_expenses_reimbursed(expense_ids=[expense.id])
-
-    assert Expense.objects.get().status == ExpenseStatus.REIMBURSED
-
-
-def test_expense_cannot_be_reimbursed_twice():
-    expense = ExpenseFactory(status=ExpenseStatus.REIMBURSED)
-
-    with pytest.raises(ValueError, match="0 of 1 expense_ids"):
-        mark_expenses_reimbursed(expense_ids=[expense.id])

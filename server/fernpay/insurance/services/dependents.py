@@ -8,7 +8,7 @@ from fernpay.insurance.models import Dependent, Policy, PolicyStatus
 from fernpay.insurance.notices import notify_holders
 from fernpay.insurance.pricing import compute_new_dependent_cents
 from fernpay.insurance.services.billing import charge_premium, check_expected_price
-from fernpay.insurance.services.policies import check_open
+from fernpay.insurance.services.policies import check_policy_open
 from fernpay.insurance.services.renewals import lock_policy, settle_policy
 from fernpay.notifications.models import Resource
 from fernpay.notifications.services import announce_changes
@@ -57,13 +57,13 @@ def remove_dependent(*, dependent: Dependent) -> None:
     lock_policy(policy)
     if policy.lapses_on is None:
         settle_policy(policy=policy)
-    check_open(policy)
+    check_policy_open(policy)
     policy.dependents.filter(id=dependent.id, end_date=None).update(end_date=policy.paid_through)
     announce_changes(user_ids=[policy.user_id], resources=[Resource.INSURANCE])
 
 
 def _check_accepts_dependents(policy: Policy) -> None:
-    check_open(policy)
+    check_policy_open(policy)
     if policy.status == PolicyStatus.CANCELLED:
         raise DomainError("policy_cancelled", "Undo the cancellation to add a dependent.")
     if policy.lapses_on:

@@ -39,7 +39,7 @@ def cancel_policy(*, policy: Policy) -> None:
 def resume_policy(*, policy: Policy) -> None:
     """Undo a cancellation on or before the last day of cover."""
     settle_policy(policy=policy)
-    check_open(policy)
+    check_policy_open(policy)
     if policy.status == PolicyStatus.ACTIVE:
         return
     policy.status = PolicyStatus.ACTIVE
@@ -56,7 +56,7 @@ def resume_policy(*, policy: Policy) -> None:
 def pay_overdue_premium(*, policy: Policy) -> None:
     """Retry a failed renewal now. Does nothing if it has been paid meanwhile."""
     lock_policy(policy)
-    check_open(policy)
+    check_policy_open(policy)
     if policy.lapses_on:
         renew_policy(policy)
 
@@ -71,6 +71,6 @@ def erase_insurance(*, user: User) -> None:
     Dependent.objects.filter(policy__user=user).delete()
 
 
-def check_open(policy: Policy) -> None:
+def check_policy_open(policy: Policy) -> None:
     if not policy.is_open:
         raise DomainError("policy_ended", "This policy has ended. You can buy a new one.")

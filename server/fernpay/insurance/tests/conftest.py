@@ -4,7 +4,7 @@ from fernpay.insurance.tasks import renew_policies
 
 
 @pytest.fixture(autouse=True)
-def start_in_january(db, time_machine):
+def set_clock(db, time_machine):
     time_machine.move_to("2027-01-01T12:00Z", tick=True)
 
 
@@ -14,7 +14,7 @@ def set_date(time_machine):
 
 
 @pytest.fixture
-def renew_on(set_date):
+def run_renewals(set_date):
     def run_task(*days):
         for day in days:
             set_date(day)

@@ -26,24 +26,24 @@ def test_policy_of_other_worker_gets_404(api_client, action):
     assert api_client.post(url, headers=api_client.build_headers()).status_code == 404
 
 
-def test_cancelled_policy_is_refunded_and_not_renewed(set_date, renew_on):
+def test_cancelled_policy_is_refunded_and_not_renewed(set_date, run_renewals):
     set_date("2027-01-28")
     policy = create_policy()
     cancel_policy(policy=policy)
 
-    renew_on("2027-02-01", "2027-03-01")
+    run_renewals("2027-02-01", "2027-03-01")
 
     assert list_amounts(policy.user) == [-14_000, 12_194]
 
 
-def test_policy_resumed_on_its_last_day_renews(set_date, renew_on):
+def test_policy_resumed_on_its_last_day_renews(set_date, run_renewals):
     policy = create_policy()
     cancel_policy(policy=policy)
     set_date("2027-01-31")
 
     resume_policy(policy=policy)
 
-    renew_on("2027-02-01")
+    run_renewals("2027-02-01")
     assert list_amounts(policy.user) == [-14_000, -14_000]
 
 
@@ -75,14 +75,14 @@ def test_purchase_settles_ended_policy_when_task_is_late(set_date):
     assert list_amounts(policy.user) == [-14_000, 12_194, -8_000]
 
 
-def test_cancelling_overdue_policy_does_not_collect_premium(renew_on):
+def test_cancelling_overdue_policy_does_not_collect_premium(run_renewals):
     policy = create_policy(remaining_cents=0)
-    renew_on("2027-02-01")
+    run_renewals("2027-02-01")
     credit_wallet(policy.user, 50_000)
 
     cancel_policy(policy=policy)
 
-    renew_on("2027-02-02")
+    run_renewals("2027-02-02")
     assert list_amounts(policy.user) == [-14_000]
 
 

@@ -26,9 +26,9 @@ def test_new_dependent_is_charged_for_rest_of_month(set_date):
     assert list_amounts(policy.user) == [-14_000, -1_500]
 
 
-def test_change_of_time_zone_does_not_lower_price_of_renewed_month(renew_on):
+def test_change_of_time_zone_does_not_lower_price_of_renewed_month(run_renewals):
     policy = create_policy(time_zone="Pacific/Auckland")
-    renew_on("2027-01-31")
+    run_renewals("2027-01-31")
     update_profile(user=policy.user, time_zone="America/Los_Angeles")
 
     add_dependent(policy=policy, dependent=DependentFactory.build())
@@ -50,18 +50,18 @@ def test_child_who_turns_26_today_is_refused():
         add_dependent(policy=create_policy(), dependent=child)
 
 
-def test_26th_birthday_lowers_premium_from_next_renewal(renew_on):
+def test_26th_birthday_lowers_premium_from_next_renewal(run_renewals):
     policy = create_policy(dependents=[DependentFactory.build(birth_date=date(2001, 2, 2))])
 
-    renew_on("2027-02-01", "2027-03-01")
+    run_renewals("2027-02-01", "2027-03-01")
 
     assert list_amounts(policy.user) == [-11_000, -11_000, -8_000]
 
 
-def test_child_is_covered_through_month_of_26th_birthday(renew_on):
+def test_child_is_covered_through_month_of_26th_birthday(run_renewals):
     policy = create_policy(dependents=[DependentFactory.build(birth_date=date(2001, 1, 2))])
 
-    renew_on("2027-02-01")
+    run_renewals("2027-02-01")
 
     assert policy.dependents.get().end_date == date(2027, 1, 31)
 
@@ -101,9 +101,9 @@ def test_cancelled_policy_refuses_new_dependent():
         add_dependent(policy=policy, dependent=DependentFactory.build())
 
 
-def test_overdue_policy_refuses_new_dependent(renew_on):
+def test_overdue_policy_refuses_new_dependent(run_renewals):
     policy = create_policy(remaining_cents=5_000)
-    renew_on("2027-02-01")
+    run_renewals("2027-02-01")
 
     with raises_domain_error("premium_overdue"):
         add_dependent(policy=policy, dependent=DependentFactory.build())

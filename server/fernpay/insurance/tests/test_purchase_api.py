@@ -6,7 +6,7 @@ from fernpay.ledger.tests.factories import create_worker, get_balances
 from fernpay.users.tests.clients import create_api_client
 
 
-def describe_child(name="Zara", birth_date="2018-05-04"):
+def build_child_body(name="Zara", birth_date="2018-05-04"):
     return {"name": name, "relation": "child", "birthDate": birth_date}
 
 
@@ -17,7 +17,10 @@ def worker():
 
 @pytest.fixture
 def order():
-    return {"planId": PlanFactory().id, "dependents": [describe_child(), describe_child("Tobi")]}
+    return {
+        "planId": PlanFactory().id,
+        "dependents": [build_child_body(), build_child_body("Tobi")],
+    }
 
 
 def post_purchase(client, order, headers=None):
@@ -92,7 +95,7 @@ def test_plan_that_is_not_on_sale_is_refused(api_client):
 
 @pytest.mark.parametrize(("dependent_count", "expected_status"), [(0, 201), (6, 201), (7, 422)])
 def test_policy_covers_up_to_six_dependents(api_client, order, dependent_count, expected_status):
-    dependents = [describe_child(f"Child {index}") for index in range(dependent_count)]
+    dependents = [build_child_body(f"Child {index}") for index in range(dependent_count)]
 
     response = post_purchase(api_client, order | {"dependents": dependents})
 
@@ -102,15 +105,15 @@ def test_policy_covers_up_to_six_dependents(api_client, order, dependent_count, 
 @pytest.mark.parametrize(
     ("second_dependent", "expected_code", "expected_field"),
     [
-        (describe_child("Tobi", "2001-01-01"), "child_too_old", "dependents.1.birthDate"),
-        (describe_child("Tobi", "2027-01-02"), "invalid_birth_date", "dependents.1.birthDate"),
-        (describe_child(" ZARA "), "duplicate_dependent", "dependents.1.name"),
+        (build_child_body("Tobi", "2001-01-01"), "child_too_old", "dependents.1.birthDate"),
+        (build_child_body("Tobi", "2027-01-02"), "invalid_birth_date", "dependents.1.birthDate"),
+        (build_child_body(" ZARA "), "duplicate_dependent", "dependents.1.name"),
     ],
 )
 def test_error_names_field_of_invalid_dependent(
     api_client, order, second_dependent, expected_code, expected_field
 ):
-    dependents = [describe_child(), second_dependent]
+    dependents = [build_child_body(), second_dependent]
 
     error = post_purchase(api_client, order | {"dependents": dependents}).json()
 

@@ -26,9 +26,9 @@ LARGEST_VALUE_SCORE = 0.7
 REPETITION_SCORE = 0.3
 MAX_REPETITION_COUNT = 3
 MAX_ADJUSTMENT_COUNT = 5
-# A score, or a lead over the next value, at which that factor of the confidence reaches 1.
+# A score, or a margin over the next value, at which that factor of the confidence reaches 1.
 CONCLUSIVE_SCORE = 5.5
-CONCLUSIVE_LEAD = 2.5
+CONCLUSIVE_MARGIN = 2.5
 MAX_CONFIDENCE = 0.99
 
 
@@ -40,8 +40,10 @@ def extract_amount(lines: list[Line], *, digits: int) -> Suggestion[Decimal]:
         return Suggestion()
     total = max(scores, key=lambda value: (scores[value], value))
     score = scores.pop(total)
-    lead = score - max(scores.values(), default=0)
-    return Suggestion(total, min(score / CONCLUSIVE_SCORE, lead / CONCLUSIVE_LEAD, MAX_CONFIDENCE))
+    margin = score - max(scores.values(), default=0)
+    return Suggestion(
+        total, min(score / CONCLUSIVE_SCORE, margin / CONCLUSIVE_MARGIN, MAX_CONFIDENCE)
+    )
 
 
 def _drop_counts(lines: list[PricedLine], digits: int) -> list[PricedLine]:

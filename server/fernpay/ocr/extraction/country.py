@@ -5,12 +5,12 @@ from dataclasses import dataclass
 
 from fernpay.ocr.extraction.suggestion import Suggestion
 
-# The worker's country outweighs one weak clue, such as a single word or place name.
+# The worker's country outweighs one weak signal, such as a single word or place name.
 WORKER_COUNTRY_SCORE = 1.75
-# Decides between countries with equal evidence: the largest user of each shared clue comes first.
+# Decides between countries with equal evidence: the largest user of each shared signal comes first.
 DEFAULT_COUNTRIES = ["US", "GB", "DE", "FR", "ES", "IT", "NL", "BR", "IN", "ID", "JP", "CN", "SE"]
 MIN_CONCLUSIVE_SCORE = 2.5
-MIN_CONCLUSIVE_LEAD = 1
+MIN_CONCLUSIVE_MARGIN = 1
 INFERRED_CONFIDENCE = 0.8
 GUESSED_CONFIDENCE = 0.4
 
@@ -39,7 +39,7 @@ class CountryEvidence:
         next_score = max((self._get_score(other) for _, other in alternatives), default=0)
         is_conclusive = (
             self.scores.get(country, 0) >= MIN_CONCLUSIVE_SCORE
-            and self._get_score(country) - next_score >= MIN_CONCLUSIVE_LEAD
+            and self._get_score(country) - next_score >= MIN_CONCLUSIVE_MARGIN
         )
         return Suggestion(value, INFERRED_CONFIDENCE if is_conclusive else GUESSED_CONFIDENCE)
 

@@ -18,7 +18,7 @@ PRINTED_CONFIDENCE = 0.95
 def extract_currency(lines: list[Line], *, evidence: CountryEvidence, day: date) -> Suggestion[str]:
     """Return the printed currency, or else that of the most probable country on `day`."""
     local_currency = evidence.infer_value(partial(get_country_currency, day=day))
-    # An abbreviation, such as "kr" or "SR", is only a clue to the country: it may be a tax code.
+    # An abbreviation, such as "kr" or "SR", is only a signal to the country: it may be a tax code.
     marks = [mark for mark in find_currency_marks(lines) if not is_abbreviation(mark)]
     if not marks:
         return local_currency

@@ -43,8 +43,8 @@ OTHER_DATE_LABELS = """due, exp*, valid*, until, through, thru, before, return*,
 MAX_AGE = timedelta(days=25 * 365)
 # Expenses may be claimed for a year. A receipt from across the date line may be dated tomorrow.
 CLAIM_PERIOD = timedelta(days=365)
-CONFIDENT = 0.9
-UNCERTAIN = 0.5
+UNAMBIGUOUS_CONFIDENCE = 0.9
+AMBIGUOUS_CONFIDENCE = 0.5
 
 
 def extract_date(lines: list[Line], *, evidence: CountryEvidence, today: date) -> Suggestion[date]:
@@ -63,8 +63,8 @@ def extract_date(lines: list[Line], *, evidence: CountryEvidence, today: date) -
     if not scores:
         return Suggestion()
     day = max(scores, key=lambda day: scores[day])
-    is_certain = order.is_confident or day in unambiguous_dates
-    return Suggestion(day, CONFIDENT if is_certain else UNCERTAIN)
+    is_unambiguous = order.is_confident or day in unambiguous_dates
+    return Suggestion(day, UNAMBIGUOUS_CONFIDENCE if is_unambiguous else AMBIGUOUS_CONFIDENCE)
 
 
 def _score_line(line: Line) -> float:

@@ -6,7 +6,7 @@ from fernpay.core.currencies import get_currencies
 from fernpay.ocr.extraction.amount import extract_amount
 from fernpay.ocr.extraction.category import extract_category
 from fernpay.ocr.extraction.country import CountryEvidence
-from fernpay.ocr.extraction.country_clues import score_countries
+from fernpay.ocr.extraction.country_signals import score_countries
 from fernpay.ocr.extraction.currency import extract_currency
 from fernpay.ocr.extraction.merchant import extract_merchant
 from fernpay.ocr.extraction.purchase_date import extract_date

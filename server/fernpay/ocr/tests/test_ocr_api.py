@@ -5,7 +5,7 @@ from django.core.files.base import ContentFile
 from PIL import Image
 
 from fernpay.ocr import services
-from fernpay.ocr.tests.receipts import draw_receipt, encode_image
+from fernpay.ocr.tests.receipts import TODAY, draw_receipt, encode_image
 
 RECEIPT_LINES = [
     "Cafe Lumen",
@@ -15,6 +15,11 @@ RECEIPT_LINES = [
     "Avocado toast | 8.50",
     "TOTAL | 12.40 GBP",
 ]
+
+
+@pytest.fixture(autouse=True)
+def set_clock(time_machine):
+    time_machine.move_to(TODAY)
 
 
 def post_image(client, upload):

@@ -3,8 +3,8 @@
 from datetime import date
 from fractions import Fraction
 
-from fernpay.contracts.models import Allowance, AllowanceFrequency, PayFrequency
-from fernpay.contracts.pay_calendar import PERIODS_PER_YEAR, PayPeriod, get_salary_minor
+from fernpay.contracts.models import Allowance, AllowanceFrequency
+from fernpay.contracts.pay_calendar import PERIODS_PER_MONTH, PayPeriod, get_salary_minor
 from fernpay.core.dates import count_working_days
 from fernpay.payroll.calculation.drafts import DraftsByContractId, PayslipDraft
 from fernpay.payroll.models import LineKind
@@ -29,15 +29,13 @@ def add_monthly_allowances(drafts: DraftsByContractId, period: PayPeriod) -> Non
         draft = drafts[allowance.contract_id]
         if not (draft.start_date and draft.end_date):
             continue
-        months_per_period = Fraction(
-            PERIODS_PER_YEAR[PayFrequency.MONTHLY], PERIODS_PER_YEAR[draft.contract.pay_frequency]
-        )
+        periods_per_month = PERIODS_PER_MONTH[draft.contract.pay_frequency]
         _add_prorated_line(
             draft,
             period,
             kind=LineKind.ALLOWANCE,
             description=allowance.name,
-            period_amount_minor=allowance.amount_minor * months_per_period,
+            period_amount_minor=allowance.amount_minor / periods_per_month,
             day_count=count_working_days(
                 max(draft.start_date, allowance.start_date),
                 min(draft.end_date, allowance.end_date or date.max),

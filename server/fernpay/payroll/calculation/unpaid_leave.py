@@ -9,6 +9,7 @@ from fernpay.core.dates import ONE_DAY, count_working_days
 from fernpay.payroll.calculation.drafts import DraftsByContractId, LineDraft, PayslipDraft
 from fernpay.payroll.formatting import format_date_range
 from fernpay.payroll.models import LineKind, PayslipLine
+from fernpay.timeoff.day_counts import count_leave_days, format_days
 from fernpay.timeoff.models import LeaveType, TimeOffRequest, TimeOffStatus
 
 
@@ -71,16 +72,16 @@ def _add_deduction(
     start_date: date,
     end_date: date,
 ) -> None:
-    day_count = Fraction(count_working_days(start_date, end_date), 2 if request.half_day else 1)
+    day_count = count_leave_days(start_date, end_date, half_day=request.half_day)
     if not day_count:
         return
     salary_minor = get_salary_minor(contract=draft.contract, day=period.end_date)
-    unit = "day" if day_count == 1 else "days"
+    day_rate_minor = Fraction(salary_minor, count_working_days(period.start_date, period.end_date))
     draft.add_pay_line(
-        -salary_minor * day_count / count_working_days(period.start_date, period.end_date),
+        -day_rate_minor * Fraction(day_count),
         kind=LineKind.UNPAID_LEAVE,
         description="Unpaid leave",
-        detail=f"{float(day_count):g} {unit}, {format_date_range(start_date, end_date)}",
+        detail=f"{format_days(day_count)}, {format_date_range(start_date, end_date)}",
         leave_id=request.id,
         leave_end_date=end_date,
     )

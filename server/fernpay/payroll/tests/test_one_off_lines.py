@@ -31,7 +31,7 @@ ONE_OFF_LINES = [
 ]
 
 
-def add_one_of_each(contract):
+def add_one_off_lines(contract):
     AllowanceFactory(contract=contract, frequency=AllowanceFrequency.ONE_OFF)
     add_milestone(contract=contract, description="Launch", amount_minor=80_000)
     deduct_pay(contract, 5000)
@@ -43,13 +43,13 @@ def deduct_pay(contract, amount_minor):
 
 
 def test_next_run_pays_each_one_off_as_a_line(employer, contract):
-    add_one_of_each(contract)
+    add_one_off_lines(contract)
 
     assert list_lines(run_payroll(employer)) == [SALARY, *ONE_OFF_LINES]
 
 
 def test_one_off_lines_are_paid_once(employer, contract):
-    add_one_of_each(contract)
+    add_one_off_lines(contract)
     run_payroll(employer, MARCH)
 
     assert list_lines(run_payroll(employer, APRIL)) == [SALARY]
@@ -57,7 +57,7 @@ def test_one_off_lines_are_paid_once(employer, contract):
 
 def test_off_cycle_run_pays_only_one_off_lines(employer, contract):
     AllowanceFactory(contract=contract)
-    add_one_of_each(contract)
+    add_one_off_lines(contract)
 
     assert list_lines(run_payroll(employer, MARCH, RunKind.OFF_CYCLE)) == ONE_OFF_LINES
 

@@ -1,3 +1,5 @@
+import pytest
+
 from fernpay.contracts.tests.factories import AllowanceFactory, ContractFactory
 from fernpay.core.tests.pdf import extract_text
 from fernpay.expenses.models import ExpenseStatus
@@ -49,12 +51,23 @@ def test_lines_add_up_to_the_credit(api_client, employer, contract, worker):
     assert sum(line["usdCents"] for line in body["lines"]) == credit.amount_cents == 310_000
 
 
-def test_payslip_of_another_worker_is_not_served(api_client):
+@pytest.mark.parametrize("suffix", ["", "/document"])
+def test_payslip_of_another_worker_is_not_found(api_client, suffix):
     payslip = run_payroll(ContractFactory().employer).payslips.get()
 
-    assert api_client.get(f"/payslips/{payslip.id}").status_code == 404
-    assert api_client.get(f"/payslips/{payslip.id}/document").status_code == 404
-    assert list_titles(api_client) == api_client.get("/earnings").json() == []
+    assert api_client.get(f"/payslips/{payslip.id}{suffix}").status_code == 404
+
+
+def test_list_omits_other_workers(api_client):
+    run_payroll(ContractFactory().employer)
+
+    assert list_titles(api_client) == []
+
+
+def test_earnings_omit_other_workers(api_client):
+    run_payroll(ContractFactory().employer)
+
+    assert api_client.get("/earnings").json() == []
 
 
 def test_document_shows_the_rate(api_client, employer, worker):

@@ -20,7 +20,7 @@ APRIL = {"start_date": date(2027, 4, 1), "end_date": date(2027, 4, 30)}
 
 
 @pytest.fixture(autouse=True)
-def open_march_with_500_dollars(worker, time_machine):
+def credit_opening_balance(worker, time_machine):
     time_machine.move_to(datetime(2027, 2, 20, tzinfo=UTC))
     credit_wallet(worker, 50_000)
     time_machine.move_to(datetime(2027, 3, 31, 19, tzinfo=UTC))

@@ -40,7 +40,7 @@ def request_time_off(
     contract = resolve_signed_contract(user=user, contract_id=contract_id)
     lock_contract(contract)
     time_off = TimeOffRequest(contract=contract, status=TimeOffStatus.PENDING, **asdict(details))
-    _validate_and_save(time_off, today=user.get_today())
+    _validate_and_save_request(time_off, today=user.get_today())
     return time_off
 
 
@@ -54,7 +54,7 @@ def update_time_off(
     for name, value in changes.items():
         setattr(time_off, name, value)
     time_off.submitted_at = timezone.now()
-    _validate_and_save(time_off, today=user.get_today())
+    _validate_and_save_request(time_off, today=user.get_today())
     return time_off
 
 
@@ -78,7 +78,7 @@ def _require_pending(time_off: TimeOffRequest) -> None:
         )
 
 
-def _validate_and_save(time_off: TimeOffRequest, *, today: date) -> None:
+def _validate_and_save_request(time_off: TimeOffRequest, *, today: date) -> None:
     _validate_range(time_off, today=today)
     _validate_contract_dates(time_off)
     days_by_year = count_days_by_year(

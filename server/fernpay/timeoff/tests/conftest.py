@@ -15,8 +15,8 @@ def contract(worker):
 
 @pytest.fixture
 def post_time_off(api_client):
-    def post(start_date, end_date, headers=None, **overrides):
+    def send_request(start_date, end_date, headers=None, **overrides):
         body = {"leaveType": "annual", "startDate": start_date, "endDate": end_date, **overrides}
         return api_client.post("/timeoff", body, headers=headers or api_client.build_headers())
 
-    return post
+    return send_request

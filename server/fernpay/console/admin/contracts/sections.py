@@ -23,6 +23,7 @@ from fernpay.core.consoles.sections import FactList, Figure, FigureRow, Link, No
 from fernpay.core.dates import format_date
 from fernpay.core.money import format_money
 from fernpay.payroll.selectors import get_paid_through_date
+from fernpay.timeoff.day_counts import format_days
 
 STATUS_TONES: dict[str, Tone] = {
     ContractStatus.PENDING_SIGNATURE: "warning",
@@ -95,7 +96,7 @@ def _build_terms(contract: Contract) -> FactList:
             ("Type", contract.get_type_display()),
             ("First day", contract.start_date),
             ("Last day", contract.end_date),
-            ("Annual leave", f"{float(contract.annual_leave_days):g} days"),
+            ("Annual leave", format_days(contract.annual_leave_days)),
             ("Signature", _describe_signature(contract)),
             ("PDF", render_link("Download", _get_action_url("download_document", contract.id))),
         ],

@@ -26,8 +26,8 @@ LANGUAGES_BY_SCRIPT = {
     r"[Α-Ω]": ["el"],
 }
 MIN_SCRIPT_MATCH_COUNT = 5
-# Each kind of clue counts at most this many times for a country.
-MAX_CLUE_COUNT = 2
+# Each kind of signal counts at most this many times for a country.
+MAX_SIGNAL_COUNT = 2
 COUNTRY_BY_PREFIX = {"UK": "GB", "EL": "GR"}
 # Country domains that are sold worldwide.
 GENERIC_DOMAINS = {"AI", "CC", "CO", "FM", "GL", "IO", "LY", "ME", "SO", "TO", "TV"}
@@ -44,7 +44,7 @@ def score_countries(lines: list[Line]) -> dict[str, float]:
     text = "\n".join(line.text for line in lines)
     folded_text = fold_text(text)
     marks = find_currency_marks(lines)
-    weighted_clues: list[tuple[float, Iterable[set[str]]]] = [
+    weighted_signals: list[tuple[float, Iterable[set[str]]]] = [
         (5, _find_vat_numbers(text)),
         (4, _find_international_phone_numbers(text)),
         (4, [get_mark_countries(mark) for mark in marks if not is_abbreviation(mark)][:1]),
@@ -62,10 +62,10 @@ def score_countries(lines: list[Line]) -> dict[str, float]:
         (1, _find_national_phone_number(folded_text)),
     ]
     scores: dict[str, float] = defaultdict(float)
-    for weight, clues in weighted_clues:
-        for country, clue_count in Counter(chain.from_iterable(clues)).items():
+    for weight, signals in weighted_signals:
+        for country, signal_count in Counter(chain.from_iterable(signals)).items():
             if country in get_country_names():
-                scores[country] += weight * min(clue_count, MAX_CLUE_COUNT)
+                scores[country] += weight * min(signal_count, MAX_SIGNAL_COUNT)
     return dict(scores)
 
 
