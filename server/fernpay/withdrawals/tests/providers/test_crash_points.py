@@ -1,4 +1,4 @@
-"""Stops the tasks at each SQL statement, and before and after each HTTP call, then resumes."""
+"""Stops the tasks at each SQL write, and before and after each HTTP call, then resumes."""
 
 from contextlib import suppress
 from itertools import count
@@ -32,7 +32,8 @@ class CrashInjector:
             raise SimulatedCrash
 
     def execute_sql(self, execute, sql, *args):
-        if "SAVEPOINT" not in sql:
+        # A crash at a read leaves the same committed rows as a crash at an adjacent write.
+        if sql.startswith(("INSERT", "UPDATE", "DELETE")):
             self.count_step()
         return execute(sql, *args)
 
