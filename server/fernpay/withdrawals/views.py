@@ -34,8 +34,6 @@ from fernpay.withdrawals.services.payout_methods import (
 from fernpay.withdrawals.services.quotes import create_quote, load_quote
 from fernpay.withdrawals.services.withdrawals import create_withdrawal
 
-NO_STORE_HEADERS = {"Cache-Control": "no-store"}
-
 
 class DestinationListView(APIView):
     @extend_schema(operation_id="listDestinations", responses=DestinationSerializer(many=True))
@@ -61,7 +59,7 @@ class DestinationDetailView(APIView):
     @require_step_up
     def get(self, request: Request, destination_id: UUID) -> Response:
         destination = get_object_or_404(get_user(request).destinations, id=destination_id)
-        return Response(UnmaskedDestinationSerializer(destination).data, headers=NO_STORE_HEADERS)
+        return Response(UnmaskedDestinationSerializer(destination).data)
 
     @extend_schema(
         operation_id="updateDestination",
@@ -105,8 +103,7 @@ class QuoteView(APIView):
             currency=values["currency"],
             destination=destination,
         )
-        serializer = QuoteSerializer(quote, context={"user": user})
-        return Response(serializer.data, headers=NO_STORE_HEADERS)
+        return Response(QuoteSerializer(quote, context={"user": user}).data)
 
 
 class WithdrawalListView(APIView):

@@ -16,6 +16,7 @@ from fernpay.insurance.selectors import get_next_premium_cents
 from fernpay.ledger.accounts import lock_wallet
 from fernpay.ledger.models import Transaction, TransactionType
 from fernpay.withdrawals.models import Withdrawal
+from fernpay.withdrawals.services.destinations import lock_destinations
 from fernpay.withdrawals.services.payout_methods import MINIMUM_WITHDRAWAL_CENTS
 from fernpay.withdrawals.services.quotes import create_quote
 from fernpay.withdrawals.services.withdrawals import create_withdrawal
@@ -43,8 +44,7 @@ def process_credit(*, credit_id: UUID) -> None:
     if credit is None:
         return
     user = credit.wallet.user
-    # Deleting a destination locks it and then the rule; the same order prevents a deadlock.
-    list(user.destinations.order_by("id").select_for_update(no_key=True).values_list("id"))
+    lock_destinations(user.destinations.all())
     rule = AutoWithdrawalRule.objects.select_for_update().filter(user=user).first()
     if rule is None or not pending_credits.exists():
         return

@@ -3,7 +3,8 @@
 The operator reads the error messages, which must not contain a destination's details.
 """
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
 from enum import Enum, auto
 from http import HTTPStatus
@@ -43,7 +44,7 @@ class ProviderError(Exception):
 
 
 class ProviderUnavailableError(Exception):
-    """The outcome is unknown for a reason that passes by itself. The call is repeated."""
+    """The outcome is unknown for a transient reason. The call is repeated."""
 
     def __init__(self, message: str, *, retry_after_seconds: int = 0) -> None:
         super().__init__(message)
@@ -82,3 +83,14 @@ def send_request(send: Callable[[], requests.Response]) -> requests.Response:
             f"HTTP {status}", retry_after_seconds=int(retry_after) if retry_after.isdecimal() else 0
         )
     return response
+
+
+@contextmanager
+def translate_parse_errors(withdrawal: Withdrawal) -> Iterator[None]:
+    """Raise ProviderError for a response body that is not JSON or lacks an expected field."""
+    try:
+        yield
+    except (KeyError, requests.JSONDecodeError) as error:
+        raise ProviderError(
+            f"{withdrawal.get_provider_display()} sent a response in an unexpected format."
+        ) from error

@@ -7,7 +7,7 @@ from typing import IO
 from django.db.transaction import atomic
 
 from fernpay.core.errors import DomainError
-from fernpay.core.spreadsheets import Row, read_table
+from fernpay.core.spreadsheets import Row, read_table, to_match_key
 from fernpay.withdrawals.choices import FailureCode, PayoutState
 from fernpay.withdrawals.models import PayoutBatch, Withdrawal
 from fernpay.withdrawals.services.settlement import (
@@ -52,12 +52,12 @@ def import_batch_results(*, batch: PayoutBatch, file: IO[bytes]) -> ImportSummar
         optional_columns=[PAYOUT_REFERENCE_COLUMN, FAILURE_REASON_COLUMN],
     )
     payouts = lock_withdrawals(batch.withdrawals.all())
-    payouts_by_reference = {_normalize_key(payout.reference): payout for payout in payouts}
+    payouts_by_reference = {to_match_key(payout.reference): payout for payout in payouts}
     results: dict[Withdrawal, Paid | Failed] = {}
     for row in rows:
         if not any(row.cells[column] for column in RESULT_COLUMNS):
             continue
-        payout = payouts_by_reference.get(_normalize_key(row.cells[REFERENCE_COLUMN]))
+        payout = payouts_by_reference.get(to_match_key(row.cells[REFERENCE_COLUMN]))
         if payout is None:
             raise RowError(row, f"“{row.cells[REFERENCE_COLUMN]}” isn’t a payout in {batch}.")
         result = _parse_result(row)
@@ -76,7 +76,7 @@ def import_batch_results(*, batch: PayoutBatch, file: IO[bytes]) -> ImportSummar
 
 
 def _parse_result(row: Row) -> Paid | Failed:
-    match _normalize_key(row.cells[RESULT_COLUMN]):
+    match to_match_key(row.cells[RESULT_COLUMN]):
         case "paid":
             return Paid(_parse_payout_reference(row))
         case "failed":
@@ -106,7 +106,7 @@ def _parse_payout_reference(row: Row) -> str:
 def _parse_failure_code(row: Row) -> FailureCode:
     text = row.cells[FAILURE_REASON_COLUMN] or FailureCode.NOT_SENT
     for code in FailureCode:
-        if _normalize_key(text) in (_normalize_key(code), _normalize_key(code.label)):
+        if to_match_key(text) in (to_match_key(code), to_match_key(code.label)):
             return code
     raise RowError(row, f"Failure reason must be one of {FAILURE_REASON_NAMES}, not “{text}”.")
 
@@ -114,11 +114,8 @@ def _parse_failure_code(row: Row) -> FailureCode:
 def _check_matches_record(row: Row, payout: Withdrawal, result: Paid | Failed) -> None:
     if isinstance(result, Failed) != (payout.state == PayoutState.FAILED):
         raise RowError(row, f"{payout} is already marked as {payout.state}.")
-    if isinstance(result, Paid) and result.payout_reference != payout.payout_reference:
+    # The stored reference is empty after the erasure of the worker's data.
+    if isinstance(result, Paid) and payout.payout_reference not in (result.payout_reference, ""):
         raise RowError(
             row, f"{payout} was already paid as {payout.payout_reference}. Was it paid twice?"
         )
-
-
-def _normalize_key(text: str) -> str:
-    return "".join(filter(str.isalnum, text)).lower()

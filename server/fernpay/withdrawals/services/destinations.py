@@ -1,6 +1,7 @@
 from http import HTTPStatus
 from uuid import UUID
 
+from django.db.models import QuerySet
 from django.db.transaction import atomic
 
 from fernpay.core.errors import DomainError
@@ -63,7 +64,7 @@ def delete_destination(*, user: User, destination_id: UUID) -> None:
 def erase_destinations(*, user: User) -> None:
     """Erase the saved destinations of `user`, and what identifies them in past withdrawals."""
     user.destinations.all().delete()
-    user.withdrawals.update(destination_details=None, payout_reference="")
+    user.withdrawals.update(destination_details=None, payout_reference="", provider_confirmation="")
 
 
 def lock_destination(*, user: User, destination_id: UUID) -> Destination:
@@ -75,6 +76,11 @@ def lock_destination(*, user: User, destination_id: UUID) -> Destination:
             status=HTTPStatus.NOT_FOUND,
         )
     return destination
+
+
+def lock_destinations(destinations: QuerySet[Destination]) -> None:
+    """Lock `destinations` before the rows that refer to them, in the order that deletion uses."""
+    list(destinations.order_by("id").select_for_update(no_key=True).values_list("id"))
 
 
 def _validate_and_save(destination: Destination) -> None:

@@ -15,6 +15,7 @@ from fernpay.withdrawals.providers.base import (
     PayoutStatus,
     ProviderError,
     ProviderUnavailableError,
+    translate_parse_errors,
 )
 from fernpay.withdrawals.providers.registry import get_provider
 from fernpay.withdrawals.selectors import list_due_polls
@@ -43,7 +44,8 @@ def poll_payout(*, withdrawal_id: UUID) -> None:
     if leased is None:
         return
     try:
-        status = get_provider(leased.provider).fetch_status(leased)
+        with translate_parse_errors(leased):
+            status = get_provider(leased.provider).fetch_status(leased)
     except (ProviderError, ProviderUnavailableError) as error:
         schedule_retry(leased, error)
     else:
@@ -127,6 +129,6 @@ def _update_review(withdrawal: Withdrawal, status: PayoutStatus) -> None:
 
 
 def _is_stalled(withdrawal: Withdrawal) -> bool:
-    if withdrawal.state == PayoutState.SUBMITTED:
-        return timezone.now() - withdrawal.created_at > MAX_TIME_IN_PROGRESS
+    if withdrawal.state == PayoutState.SUBMITTED and withdrawal.first_attempt_at:
+        return timezone.now() - withdrawal.first_attempt_at > MAX_TIME_IN_PROGRESS
     return withdrawal.state == PayoutState.UNCONFIRMED

@@ -19,6 +19,7 @@ logger = logging.getLogger(__name__)
 LEASE_DURATION = timedelta(minutes=5)
 MIN_CALL_INTERVAL = timedelta(minutes=1)
 MAX_CALL_INTERVAL = timedelta(hours=1)
+MAX_RETRY_AFTER_SECONDS = 24 * 60 * 60
 
 
 def get_call_interval(withdrawal: Withdrawal) -> timedelta:
@@ -55,7 +56,8 @@ def schedule_retry(leased: Withdrawal, error: ProviderError | ProviderUnavailabl
         return
     delay = get_call_interval(withdrawal)
     if isinstance(error, ProviderUnavailableError):
-        delay = max(delay, timedelta(seconds=error.retry_after_seconds))
+        retry_after_seconds = min(error.retry_after_seconds, MAX_RETRY_AFTER_SECONDS)
+        delay = max(delay, timedelta(seconds=retry_after_seconds))
     else:
         request_review(withdrawal, str(error))
     withdrawal.next_call_at = timezone.now() + delay

@@ -21,6 +21,7 @@ from fernpay.notifications.services import notify
 from fernpay.withdrawals.choices import OPEN_STATES, REFUSAL_CODES, FailureCode, PayoutState
 from fernpay.withdrawals.models import Destination, Withdrawal
 from fernpay.withdrawals.notices import build_failed_notice, build_paid_notice, build_return_notice
+from fernpay.withdrawals.services.destinations import lock_destinations
 
 
 @dataclass(frozen=True)
@@ -38,10 +39,8 @@ class Failed:
 
 
 def lock_withdrawals(withdrawals: QuerySet[Withdrawal]) -> list[Withdrawal]:
-    # A refusal updates the worker's destinations, and deleting a destination updates its
-    # withdrawals. Both lock destinations first, to prevent deadlocks.
-    destinations = Destination.objects.filter(user_id__in=withdrawals.values("user_id"))
-    list(destinations.order_by("id").select_for_update(no_key=True).values_list("id"))
+    # A refusal can update any of the worker's destinations.
+    lock_destinations(Destination.objects.filter(user_id__in=withdrawals.values("user_id")))
     return list(
         withdrawals.order_by("id")
         .select_related("transaction__wallet", "user")

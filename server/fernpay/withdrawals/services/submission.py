@@ -15,6 +15,7 @@ from fernpay.withdrawals.providers.base import (
     ProviderError,
     ProviderUnavailableError,
     UnsupportedRouteError,
+    translate_parse_errors,
 )
 from fernpay.withdrawals.providers.registry import get_provider
 from fernpay.withdrawals.selectors import list_due_submissions
@@ -38,7 +39,8 @@ def submit_payout(*, withdrawal_id: UUID) -> None:
     if leased is None:
         return
     try:
-        get_provider(leased.provider).submit_payout(leased, partial(_save_payout_id, leased))
+        with translate_parse_errors(leased):
+            get_provider(leased.provider).submit_payout(leased, partial(_save_payout_id, leased))
     except (ProviderError, ProviderUnavailableError) as error:
         schedule_retry(leased, error)
     except UnsupportedRouteError as error:

@@ -8,6 +8,7 @@ from fernpay.withdrawals.models import Withdrawal
 from fernpay.withdrawals.serializers import WithdrawalSerializer
 from fernpay.withdrawals.services.batch_results import ImportSummary, import_batch_results
 from fernpay.withdrawals.services.batches import create_payout_batch
+from fernpay.withdrawals.services.destinations import erase_destinations
 from fernpay.withdrawals.tests.factories import withdraw_funds
 
 
@@ -79,3 +80,10 @@ def test_result_that_contradicts_record_is_refused(batch, line, expected_text):
 
     with pytest.raises(DomainError, match=expected_text):
         import_lines(batch, line)
+
+
+def test_recorded_row_of_erased_worker_does_not_refuse_file(worker, batch):
+    import_lines(batch, "FP-1,paid,0xabc,")
+    erase_destinations(user=worker)
+
+    assert import_lines(batch, "FP-1,paid,0xabc,", "FP-2,paid,0xdef,").paid_count == 1

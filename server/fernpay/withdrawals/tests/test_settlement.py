@@ -52,6 +52,16 @@ def test_withdrawal_settles_once(withdrawal, settle_first, settle_again):
         settle_again(withdrawal)
 
 
+@pytest.mark.parametrize(
+    ("settle_payout", "expected_title"),
+    [(pay_payout, "€90.16 was paid out"), (fail_payout, "Your withdrawal didn’t go through")],
+)
+def test_outcome_notifies_worker(worker, withdrawal, settle_payout, expected_title):
+    settle_payout(withdrawal)
+
+    assert worker.notifications.latest("created_at").title == expected_title
+
+
 def test_return_credits_usd_received(worker, withdrawal):
     pay_payout(withdrawal)
 

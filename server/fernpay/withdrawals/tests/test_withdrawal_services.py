@@ -72,3 +72,12 @@ def test_erasure_removes_destinations_and_their_copies(worker):
 
     withdrawal.refresh_from_db()
     assert (withdrawal.destination, withdrawal.destination_details) == (None, None)
+
+
+def test_erasure_removes_provider_confirmation(worker):
+    withdraw_funds(worker)
+    worker.withdrawals.update(provider_confirmation="Case 4417, Amara Okafor")
+
+    erase_destinations(user=worker)
+
+    assert worker.withdrawals.get().provider_confirmation == ""

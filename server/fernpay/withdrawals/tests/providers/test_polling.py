@@ -1,6 +1,7 @@
 from dev.providers.server import FakeResponse
 from fernpay.ledger.tests.factories import get_balances
 from fernpay.notifications.models import OperatorAlert
+from fernpay.users.services import set_suspension
 from fernpay.withdrawals.services.manual_settlement import mark_returned
 from fernpay.withdrawals.tests.providers.scheduler import run_tasks, run_until_paid
 
@@ -61,6 +62,20 @@ def test_payout_in_progress_for_35_days_goes_to_review(provider, payout):
     run_tasks()
 
     assert "35 days" in run_tasks(days=36).review_reason
+
+
+def test_time_on_hold_does_not_count_as_time_in_progress(worker, provider, payout):
+    set_suspension(user=worker, reason="Identity check")
+    run_tasks()
+    set_suspension(user=worker, reason="")
+
+    assert run_tasks(days=36).review_reason == ""
+
+
+def test_malformed_status_response_goes_to_review(provider, payout):
+    provider.refuse_next("GET .*", FakeResponse(200, {}))
+
+    assert "unexpected format" in run_tasks().review_reason
 
 
 def test_payout_whose_polls_fail_for_35_days_goes_to_review(provider, payout):

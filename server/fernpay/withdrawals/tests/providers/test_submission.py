@@ -59,6 +59,19 @@ def test_429_is_retried_after_stated_delay(provider, payout):
     assert run_tasks(minutes=11).state == "submitted"
 
 
+def test_stated_delay_is_limited_to_one_day(provider, payout):
+    provider.refuse_next(PAYING_REQUEST, FakeResponse(429, headers={"Retry-After": "1800000000"}))
+    run_tasks()
+
+    assert run_tasks(hours=25).state == "submitted"
+
+
+def test_malformed_submission_response_goes_to_review(provider, payout):
+    provider.refuse_next(PAYING_REQUEST, FakeResponse(200, {}))
+
+    assert "unexpected format" in run_tasks().review_reason
+
+
 def test_unknown_outcome_is_neither_resubmitted_late_nor_refunded(worker, provider, payout):
     provider.intercept_next(PAYING_REQUEST, fail_after_processing)
     run_tasks()
