@@ -63,7 +63,7 @@ class CardRevealView(APIView):
     @require_step_up
     def post(self, request: Request, card_id: UUID) -> Response:
         details = reveal_card(card=get_card(request, card_id))
-        return Response(CardDetailsSerializer(details).data, headers={"Cache-Control": "no-store"})
+        return Response(CardDetailsSerializer(details).data)
 
 
 class CardFreezeView(APIView):

@@ -21,12 +21,9 @@ def render_csv(header: Sequence[str], rows: Iterable[Sequence[object]]) -> bytes
 def build_file_response(
     content: bytes, *, file_name: str, content_type: str, as_attachment: bool = True
 ) -> HttpResponse:
-    """Return a private file. FileResponse is avoided because ASGI buffers its iterator anyway."""
+    """Return a download. FileResponse is avoided because ASGI buffers its iterator anyway."""
     return HttpResponse(
         content,
         content_type=content_type,
-        headers={
-            "Content-Disposition": content_disposition_header(as_attachment, file_name),
-            "Cache-Control": "no-store",
-        },
+        headers={"Content-Disposition": content_disposition_header(as_attachment, file_name)},
     )

@@ -1,6 +1,8 @@
 from typing import Any
 from urllib.parse import parse_qs, urlsplit
 
+from django.core.exceptions import ValidationError
+from rest_framework.exceptions import NotFound
 from rest_framework.pagination import CursorPagination
 from rest_framework.response import Response
 
@@ -10,6 +12,13 @@ class NewestFirstPagination(CursorPagination):
 
     page_size = 50
     ordering: tuple[str, ...] = ("-created_at", "-id")
+
+    def paginate_queryset(self, *args: Any, **kwargs: Any) -> list[Any] | None:
+        try:
+            return super().paginate_queryset(*args, **kwargs)
+        except ValidationError as error:
+            # DRF passes the cursor's position to the ORM without checking it.
+            raise NotFound(self.invalid_cursor_message) from error
 
     def get_paginated_response(self, data: Any) -> Response:
         next_url = self.get_next_link()

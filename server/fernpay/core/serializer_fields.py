@@ -7,7 +7,11 @@ from rest_framework import serializers
 from fernpay.core.countries import get_country_names
 from fernpay.core.currencies import get_currencies
 
-get_time_zone_names = cache(available_timezones)
+
+@cache
+def get_time_zone_names() -> set[str]:
+    # "localtime" is a link to the host's own zone, and does not exist on every host.
+    return available_timezones() - {"localtime"}
 
 
 class CurrencyField(serializers.CharField):

@@ -45,7 +45,8 @@ def _parse_rate(row: Row, decimal_separators: set[str]) -> Decimal:
     rates = set(readings.values())
     if len(rates) > 1:
         # Without evidence from other rows, only a point is taken as the decimal separator.
-        rates = {readings[separator] for separator in decimal_separators or {"."} & set(text)}
+        default_separators = {"."} if "." in text else set()
+        rates = {readings[separator] for separator in decimal_separators or default_separators}
     if len(rates) != 1:
         raise _build_error(
             row, f"“{text}” can be read in two ways. Write it with four decimal places."

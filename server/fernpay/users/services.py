@@ -10,6 +10,11 @@ class ProfileChanges(TypedDict, total=False):
     theme_pref: str
 
 
+def lock_user(user: User) -> User:
+    """Return the current row of `user`, locked until the transaction ends."""
+    return User.objects.select_for_update(no_key=True).get(id=user.id)
+
+
 def update_profile(*, user: User, **changes: Unpack[ProfileChanges]) -> User:
     User.objects.filter(id=user.id).update(**changes)
     user.refresh_from_db()

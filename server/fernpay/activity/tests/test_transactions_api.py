@@ -1,3 +1,5 @@
+from base64 import b64encode
+
 import pytest
 
 from fernpay.ledger.services import set_transaction_status
@@ -47,6 +49,12 @@ def test_cursor_continues_after_first_page(api_client, worker):
     cursor = api_client.get("/transactions").json()["next"]
 
     assert list_counterparties(api_client, cursor=cursor) == ["1", "0"]
+
+
+def test_cursor_with_invalid_position_gets_404(api_client):
+    cursor = b64encode(b"p=2027-01").decode()
+
+    assert api_client.get("/transactions", {"cursor": cursor}).status_code == 404
 
 
 def test_list_omits_transactions_of_other_workers(api_client):

@@ -5,6 +5,8 @@ from rest_framework.test import APIClient
 
 from dev.google import create_id_token
 from fernpay.contracts.tests.factories import ContractFactory
+from fernpay.notifications.models import Notification
+from fernpay.users.tests.factories import UserFactory
 
 pytestmark = pytest.mark.django_db
 
@@ -39,6 +41,26 @@ def test_contract_does_not_link_when_google_is_not_authoritative(claims):
     ContractFactory(user=None, email=EMAIL)
 
     assert post_session(**claims).json()["awaiting"] is True
+
+
+def test_contract_links_to_gmail_address_without_workspace_domain():
+    ContractFactory(user=None, email="amara@gmail.com")
+
+    assert post_session(email="amara@gmail.com", hd=None).json()["awaiting"] is False
+
+
+def test_later_sign_in_sends_security_notification():
+    post_session()
+
+    post_session(body={"deviceName": "Pixel 9"})
+
+    assert "Pixel 9" in Notification.objects.get(category="security").body
+
+
+def test_sign_in_is_refused_during_deletion():
+    UserFactory(google_subject="42", deletion_status="processing")
+
+    assert post_session(sub="42").json()["code"] == "deletion_in_progress"
 
 
 def test_user_is_identified_by_subject_when_email_changes():

@@ -1,3 +1,5 @@
+"""Issues cards. A first card locks the worker's row, since there is no card row to lock."""
+
 from datetime import date
 from typing import Any
 
@@ -14,6 +16,7 @@ from fernpay.core.dates import get_month_end
 from fernpay.core.errors import DomainError
 from fernpay.notifications.models import Category
 from fernpay.users.models import User
+from fernpay.users.services import lock_user
 
 CARD_LIFETIME = relativedelta(years=3)
 
@@ -23,14 +26,14 @@ def issue_first_virtual_card(*, user: User) -> None:
     if user.cards.exists():
         return
     with transaction.atomic():
-        _lock_user(user)
+        lock_user(user)
         if user.contracts.filter(status=ContractStatus.ACTIVE).exists() and not user.cards.exists():
             _create_card(user, CardKind.VIRTUAL)
 
 
 @transaction.atomic
 def order_physical_card(*, user: User, address: dict[str, Any]) -> Card:
-    _lock_user(user)
+    lock_user(user)
     issue_first_virtual_card(user=user)
     live_kinds = set(get_live_cards(user=user).values_list("kind", flat=True))
     if not live_kinds:
@@ -76,11 +79,6 @@ def replace_card(*, card: Card, address: dict[str, Any] | None = None) -> Card:
 
 def compute_expiry_date(user: User) -> date:
     return get_month_end(user.get_today() + CARD_LIFETIME)
-
-
-def _lock_user(user: User) -> None:
-    """Serialize the issuing of cards to `user`, since no card row may exist to lock."""
-    User.objects.select_for_update(no_key=True).get(id=user.id)
 
 
 def _create_card(

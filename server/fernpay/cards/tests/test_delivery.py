@@ -38,6 +38,10 @@ def test_states_run_from_ordered_to_active(worker):
     assert states == ["ordered", "shipped", "inactive", "active"]
 
 
+def test_shipping_notifies_worker(worker, shipped_card):
+    assert worker.notifications.latest("created_at").title == "Your card is on its way"
+
+
 def test_card_can_be_activated_before_delivery_is_recorded(shipped_card):
     assert enter_correct_digits(shipped_card).state == CardState.ACTIVE
 

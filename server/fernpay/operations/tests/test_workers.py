@@ -2,7 +2,10 @@ import pytest
 from django.contrib.admin.models import LogEntry
 from django.urls import reverse
 
+from fernpay.core.tests.assertions import raises_domain_error
 from fernpay.core.tests.consoles import submit_action
+from fernpay.operations.services import suspend_worker
+from fernpay.privacy.tests.deletions import delete_worker
 
 REASON = "We are checking a sign-in from a new country."
 
@@ -42,3 +45,10 @@ def test_suspension_can_be_lifted(operator_client, suspended_worker):
 
     suspended_worker.refresh_from_db()
     assert suspended_worker.suspension_reason == ""
+
+
+def test_reason_is_not_stored_for_deleted_worker(worker):
+    delete_worker(worker)
+
+    with raises_domain_error("worker_deleted"):
+        suspend_worker(user=worker, reason=REASON)

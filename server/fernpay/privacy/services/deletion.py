@@ -18,6 +18,7 @@ from fernpay.privacy.models import DeletionRequest, RequestStatus
 from fernpay.privacy.selectors import find_open_request, list_blockers
 from fernpay.privacy.services.erasure import erase_worker_data
 from fernpay.users.models import DeletionStatus, User
+from fernpay.users.services import lock_user
 from fernpay.users.sessions import revoke_sessions
 
 logger = logging.getLogger(__name__)
@@ -36,7 +37,7 @@ USER_STATUSES = {
 @transaction.atomic
 def request_deletion(*, user: User) -> User:
     """File a request, unless one is open, and return the updated worker."""
-    user = _lock_user(user)
+    user = lock_user(user)
     if user.deletion_status != DeletionStatus.NONE:
         return user
     if blockers := list_blockers(user=user):
@@ -55,7 +56,7 @@ def request_deletion(*, user: User) -> User:
 @transaction.atomic
 def cancel_deletion(*, user: User) -> User:
     """Cancel the open request, if there is one, and return the updated worker."""
-    user = _lock_user(user)
+    user = lock_user(user)
     request = find_open_request(user=user)
     if request is None:
         return user
@@ -79,7 +80,7 @@ def advance_due_requests() -> None:
     for due_request in due_requests.select_related("user"):
         try:
             with transaction.atomic():
-                request = _lock_user(due_request.user).deletion_requests.get(id=due_request.id)
+                request = lock_user(due_request.user).deletion_requests.get(id=due_request.id)
                 if request.status == due_request.status:
                     steps[request.status](request)
         except Exception:
@@ -114,10 +115,6 @@ def _finish_processing(request: DeletionRequest) -> None:
     erase_worker_data(user=request.user)
     _save_status(request, RequestStatus.DONE)
     transaction.on_commit(confirmation.send, robust=True)
-
-
-def _lock_user(user: User) -> User:
-    return User.objects.select_for_update(no_key=True).get(id=user.id)
 
 
 def _save_status(request: DeletionRequest, status: RequestStatus) -> None:

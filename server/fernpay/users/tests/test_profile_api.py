@@ -24,3 +24,7 @@ def test_today_follows_the_time_zone_of_the_worker(time_machine):
     time_machine.move_to("2027-03-01T19:00:00+00:00")
 
     assert UserFactory.build(time_zone="Pacific/Auckland").get_today() == date(2027, 3, 2)
+
+
+def test_host_specific_time_zone_is_refused(api_client):
+    assert api_client.patch("/me", {"timeZone": "localtime"}).status_code == 400
