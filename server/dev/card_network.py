@@ -1,4 +1,4 @@
-"""Plays the issuing bank: sends signed messages to this server's /card-network/ endpoints."""
+"""Simulates the issuing bank: sends signed messages to this server's /card-network/ endpoints."""
 
 import json
 import time

@@ -1,1 +1,1 @@
-"""The pages and endpoints under /dev/, which play the outside world."""
+"""The pages and endpoints under /dev/, which simulate external services."""

@@ -1,4 +1,4 @@
-"""Plays the bank or payout service."""
+"""Simulates the bank or payout service."""
 
 from django.contrib import messages
 from django.http import Http404, HttpRequest, HttpResponse

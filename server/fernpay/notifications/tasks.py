@@ -1,4 +1,4 @@
-"""Delivery tasks. `due_at` selects the rows of one `notify` call, which so overtake a backlog."""
+"""Delivery tasks. `due_at` selects the rows of one `notify` call, which bypass any backlog."""
 
 from datetime import datetime
 

@@ -34,11 +34,11 @@ class BaseTeamAdmin(ServiceAdmin):
     invitation_title: str
 
     list_title = "Team"
-    list_display = ["person", "last_sign_in", "access"]
+    list_display = ["render_name", "last_sign_in", "render_status"]
     search_fields = ["full_name", "email"]
     search_help_text = "Search by name or email"
     ordering = ["-is_active", "full_name"]
-    actions_list = ["invite"]
+    actions_list = ["invite_member"]
     actions_detail = ["reset_access", "remove_access"]
 
     last_sign_in = build_column("Last sign-in", "last_login")
@@ -47,11 +47,11 @@ class BaseTeamAdmin(ServiceAdmin):
         raise NotImplementedError
 
     @display(description="Name")
-    def person(self, staff_user: StaffUser) -> str:
+    def render_name(self, staff_user: StaffUser) -> str:
         return render_with_caption(staff_user.full_name, staff_user.email)
 
     @display(description="Status")
-    def access(self, staff_user: StaffUser) -> str:
+    def render_status(self, staff_user: StaffUser) -> str:
         return render_access(staff_user)
 
     def get_sections(self, request: HttpRequest, staff_user: StaffUser) -> list[Section]:
@@ -66,15 +66,15 @@ class BaseTeamAdmin(ServiceAdmin):
     def is_action_available(self, request: HttpRequest, staff_user: StaffUser, name: str) -> bool:
         return staff_user != request.user and (staff_user.is_active or name == "reset_access")
 
-    def get_colleague(self, request: HttpRequest, object_id: str) -> StaffUser:
+    def get_other_staff_user(self, request: HttpRequest, object_id: str) -> StaffUser:
         """Return a login other than the caller's, so that a console always keeps one."""
         staff_user: StaffUser = self.get_object_or_404(request, object_id)
         if staff_user == request.user:
             raise Http404
         return staff_user
 
-    @action(description="Invite", icon="add", variant=ActionVariant.PRIMARY)
-    def invite(self, request: HttpRequest) -> HttpResponse:
+    @action(description="Invite", url_path="invite", icon="add", variant=ActionVariant.PRIMARY)
+    def invite_member(self, request: HttpRequest) -> HttpResponse:
         def submit(values: dict[str, Any]) -> ActionResult:
             staff_user = self.send_invitation(request, **values)
             return ActionResult(staff_user, f"Invited {staff_user.email} to the team.")
@@ -90,7 +90,7 @@ class BaseTeamAdmin(ServiceAdmin):
 
     @action(description="Send a new invitation", url_path="reset")
     def reset_access(self, request: HttpRequest, object_id: str) -> HttpResponse:
-        staff_user = self.get_colleague(request, object_id)
+        staff_user = self.get_other_staff_user(request, object_id)
 
         def submit(values: dict[str, Any]) -> ActionResult:
             services.reset_access(staff_user=staff_user)
@@ -108,7 +108,7 @@ class BaseTeamAdmin(ServiceAdmin):
 
     @action(description="Remove access", url_path="remove")
     def remove_access(self, request: HttpRequest, object_id: str) -> HttpResponse:
-        staff_user = self.get_colleague(request, object_id)
+        staff_user = self.get_other_staff_user(request, object_id)
 
         def submit(values: dict[str, Any]) -> ActionResult:
             services.remove_access(staff_user=staff_user)

@@ -53,7 +53,7 @@ def capture_spend(*, authorization_id: str, amount_minor: int) -> CardSpend:
     spend.net_cents = min(captured_cents, held_cents + wallet.available_cents)
     spend.loss_cents = captured_cents - spend.net_cents
     spend.save(update_fields=["state", "captured_minor", "net_cents", "loss_cents"])
-    _post_movements(
+    _post_nonzero_transfers(
         spend.transaction,
         [
             (wallet.pending_account_id, wallet.available_account_id, held_cents),
@@ -115,7 +115,7 @@ def refund_spend(*, authorization_id: str, refund_id: str, amount_minor: int) ->
     spend.loss_cents -= recovered_cents
     spend.net_cents -= credit_cents
     spend.save(update_fields=["refunded_minor", "loss_cents", "net_cents"])
-    _post_movements(
+    _post_nonzero_transfers(
         spend.transaction, [(SystemAccount.CARD_SETTLEMENT, SystemAccount.LOSSES, recovered_cents)]
     )
     if credit_cents:
@@ -136,7 +136,9 @@ def _lock_spend(authorization_id: str) -> CardSpend:
     return spend
 
 
-def _post_movements(transaction: Transaction, movements: Sequence[tuple[int, int, int]]) -> None:
+def _post_nonzero_transfers(
+    transaction: Transaction, entries: Sequence[tuple[int, int, int]]
+) -> None:
     """Post each (source_id, destination_id, amount_cents) whose amount is not zero."""
     post_transfers(
         [
@@ -146,7 +148,7 @@ def _post_movements(transaction: Transaction, movements: Sequence[tuple[int, int
                 amount_cents=amount_cents,
                 transaction=transaction,
             )
-            for source_id, destination_id, amount_cents in movements
+            for source_id, destination_id, amount_cents in entries
             if amount_cents
         ]
     )
@@ -187,7 +189,7 @@ def _release_hold(spend: CardSpend) -> None:
     spend.state = SpendState.RELEASED
     spend.net_cents = 0
     spend.save(update_fields=["state", "net_cents"])
-    _post_movements(
+    _post_nonzero_transfers(
         transaction, [(wallet.pending_account_id, wallet.available_account_id, held_cents)]
     )
     set_transaction_status(transaction=transaction, status=TransactionStatus.REVERSED)
@@ -212,7 +214,7 @@ def _credit_refund(spend: CardSpend, amount_minor: int, credit_cents: int) -> No
         original=original,
     )
     create_transactions([credit])
-    _post_movements(
+    _post_nonzero_transfers(
         credit, [(SystemAccount.CARD_SETTLEMENT, credit.wallet.available_account_id, credit_cents)]
     )
     notify_of_spend(

@@ -12,7 +12,7 @@ def remove_access(client, staff_user_id):
 
 
 def test_invited_admin_joins_the_same_employer(console_client, employer):
-    url = reverse("console:users_staffuser_invite")
+    url = reverse("console:users_staffuser_invite_member")
 
     submit_action(console_client, url, full_name="Jo Park", email="jo@example.com")
 

@@ -11,10 +11,10 @@ class BaseAuditLogAdmin(ServiceAdmin):
     list_title = "Audit log"
     list_description = "Who did what in this console. Entries cannot be changed or removed."
     empty_text = "Every change made in this console is listed here."
-    list_display = ["time", "author", "change"]
+    list_display = ["time", "render_author", "change"]
     list_display_links = None
     list_select_related = ["user"]
-    fields = ["time", "author", "change"]
+    fields = ["time", "render_author", "change"]
     search_fields = ["change_message", "user__full_name", "user__email"]
     search_help_text = "Search by person or change"
     ordering = ["-id"]
@@ -24,5 +24,5 @@ class BaseAuditLogAdmin(ServiceAdmin):
     change = build_column("What", "change_message")
 
     @display(description="Who")
-    def author(self, entry: LogEntry) -> str:
+    def render_author(self, entry: LogEntry) -> str:
         return render_with_caption(entry.user, entry.user.email)

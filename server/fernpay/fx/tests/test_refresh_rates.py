@@ -26,11 +26,11 @@ def wise(settings):
 
 @pytest.fixture
 def store_aged_rate(time_machine):
-    def store(hours):
+    def store_rate(hours):
         set_rates(EUR="0.92")
         time_machine.move_to(timezone.now() + timedelta(hours=hours))
 
-    return store
+    return store_rate
 
 
 def test_refresh_stores_exact_decimals(wise):

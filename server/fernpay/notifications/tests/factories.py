@@ -21,7 +21,7 @@ def create_notification(user, **fields):
     return notification
 
 
-def register_phone(user):
+def register_device(user):
     """Sign `user` in on a new phone and return its push token."""
     session = create_session(user=user).session
     token = f"ExponentPushToken[{session.id}]"

@@ -60,7 +60,7 @@ def test_rollback_sends_nothing(worker, mailoutbox, django_capture_on_commit_cal
     assert mailoutbox == []
 
 
-def test_new_notification_overtakes_backlog(worker, mailoutbox, django_capture_on_commit_callbacks):
+def test_new_notification_bypasses_backlog(worker, mailoutbox, django_capture_on_commit_callbacks):
     create_notification(worker, title="Backlog")
 
     with django_capture_on_commit_callbacks(execute=True):

@@ -13,7 +13,7 @@ from fernpay.notifications.tasks import check_push_receipts, send_pushes
 from fernpay.notifications.tests.factories import (
     build_notification,
     create_notification,
-    register_phone,
+    register_device,
 )
 from fernpay.users.sessions import IDLE_TIMEOUT
 from fernpay.users.tests.factories import UserFactory
@@ -26,7 +26,7 @@ def list_recipients(fake_expo):
 def test_notify_pushes_text_and_link_after_commit(
     worker, fake_expo, django_capture_on_commit_callbacks
 ):
-    register_phone(worker)
+    register_device(worker)
 
     with django_capture_on_commit_callbacks(execute=True):
         notification = create_notification(worker, link="cards")
@@ -40,9 +40,9 @@ def test_notify_pushes_text_and_link_after_commit(
     }
 
 
-def test_push_reaches_only_phones_of_its_user(worker, fake_expo):
-    expected_tokens = sorted([register_phone(worker), register_phone(worker)])
-    register_phone(UserFactory())
+def test_push_reaches_only_devices_of_its_user(worker, fake_expo):
+    expected_tokens = sorted([register_device(worker), register_device(worker)])
+    register_device(UserFactory())
     create_notification(worker)
 
     send_pushes()
@@ -52,7 +52,7 @@ def test_push_reaches_only_phones_of_its_user(worker, fake_expo):
 
 def test_pushes_are_sent_100_per_request(worker, fake_expo):
     for _ in range(3):
-        register_phone(worker)
+        register_device(worker)
     notify(*(build_notification(worker) for _ in range(100)))
 
     send_pushes()
@@ -61,7 +61,7 @@ def test_pushes_are_sent_100_per_request(worker, fake_expo):
 
 
 def test_long_text_fits_payload_limit(worker, fake_expo):
-    register_phone(worker)
+    register_device(worker)
     create_notification(worker, title="🌿" * 500, body="🌿" * 5000)
 
     send_pushes()
@@ -71,7 +71,7 @@ def test_long_text_fits_payload_limit(worker, fake_expo):
 
 def test_request_carries_access_token(worker, fake_expo, settings):
     settings.EXPO_ACCESS_TOKEN = "expo-secret"
-    register_phone(worker)
+    register_device(worker)
     create_notification(worker)
 
     send_pushes()
@@ -80,7 +80,7 @@ def test_request_carries_access_token(worker, fake_expo, settings):
 
 
 def test_disabled_category_is_not_pushed(worker, fake_expo):
-    register_phone(worker)
+    register_device(worker)
     update_preference(user=worker, category=Category.PAY, is_push_enabled=False)
     create_notification(worker, category=Category.PAY)
 
@@ -90,7 +90,7 @@ def test_disabled_category_is_not_pushed(worker, fake_expo):
 
 
 def test_expired_session_gets_no_push(worker, fake_expo, advance_clock):
-    register_phone(worker)
+    register_device(worker)
     advance_clock(IDLE_TIMEOUT)
     create_notification(worker)
 
@@ -101,7 +101,7 @@ def test_expired_session_gets_no_push(worker, fake_expo, advance_clock):
 
 @pytest.mark.parametrize("status", [HTTPStatus.TOO_MANY_REQUESTS, HTTPStatus.BAD_GATEWAY])
 def test_push_is_sent_once_after_outage(worker, fake_expo, advance_clock, status):
-    token = register_phone(worker)
+    token = register_device(worker)
     create_notification(worker)
     fake_expo.failure_status = status
     send_pushes()
@@ -115,7 +115,7 @@ def test_push_is_sent_once_after_outage(worker, fake_expo, advance_clock, status
 
 
 def test_rate_limited_push_is_retried(worker, fake_expo, advance_clock):
-    token = register_phone(worker)
+    token = register_device(worker)
     create_notification(worker)
     fake_expo.ticket_errors_by_token[token] = "MessageRateExceeded"
     send_pushes()
@@ -129,7 +129,7 @@ def test_rate_limited_push_is_retried(worker, fake_expo, advance_clock):
 
 def test_token_of_another_project_does_not_block_batch(db, fake_expo):
     users = UserFactory.create_batch(5)
-    tokens = sorted(register_phone(user) for user in users)
+    tokens = sorted(register_device(user) for user in users)
     fake_expo.other_project_tokens.add(tokens[2])
     notify(*map(build_notification, users))
 
@@ -139,8 +139,8 @@ def test_token_of_another_project_does_not_block_batch(db, fake_expo):
 
 
 def test_device_not_registered_ticket_removes_token(worker, fake_expo):
-    dead_token, valid_token = register_phone(worker), register_phone(worker)
-    fake_expo.ticket_errors_by_token[dead_token] = "DeviceNotRegistered"
+    unregistered_token, valid_token = register_device(worker), register_device(worker)
+    fake_expo.ticket_errors_by_token[unregistered_token] = "DeviceNotRegistered"
     create_notification(worker)
 
     send_pushes()
@@ -154,7 +154,7 @@ def test_device_not_registered_ticket_removes_token(worker, fake_expo):
 def test_only_device_not_registered_receipt_removes_token(
     worker, fake_expo, advance_clock, error_code, expected_token_count
 ):
-    fake_expo.receipt_errors_by_token[register_phone(worker)] = error_code
+    fake_expo.receipt_errors_by_token[register_device(worker)] = error_code
     create_notification(worker)
     send_pushes()
 
@@ -168,7 +168,7 @@ def test_only_device_not_registered_receipt_removes_token(
 def test_ticket_without_receipt_is_kept_until_retention_ends(
     worker, fake_expo, advance_clock, delay, expected_count
 ):
-    register_phone(worker)
+    register_device(worker)
     create_notification(worker)
     send_pushes()
     fake_expo.receipts.clear()
@@ -180,9 +180,9 @@ def test_ticket_without_receipt_is_kept_until_retention_ends(
 
 
 def test_token_of_expired_session_is_removed(worker, advance_clock):
-    register_phone(worker)
+    register_device(worker)
     advance_clock(IDLE_TIMEOUT)
-    valid_token = register_phone(worker)
+    valid_token = register_device(worker)
 
     check_push_receipts()
 

@@ -56,11 +56,11 @@ class CardOrderAdmin(ServiceAdmin):
     list_description = "Physical cards. Those to ship come first, oldest at the top."
     empty_title = "No card orders"
     empty_text = "An order appears here when a worker asks for a physical card."
-    list_display = ["worker", "destination", "ordered_at", "status", "next_step"]
+    list_display = ["render_worker", "render_address", "ordered_at", "status", "render_next_step"]
     list_filter = [QueueFilter]
     search_fields = ["user__full_name", "user__email"]
     search_help_text = "Search by name or email"
-    actions_detail = ["ship", "deliver"]
+    actions_detail = ["mark_shipped", "mark_delivered"]
 
     ordered_at = build_column("Ordered", "created_at")
     status = build_status_column(
@@ -88,27 +88,27 @@ class CardOrderAdmin(ServiceAdmin):
         return [FactList("Order", describe_order(card)), FactList("Progress", progress)]
 
     @admin.display(description="Worker", ordering="user__full_name")
-    def worker(self, card: Card) -> str:
+    def render_worker(self, card: Card) -> str:
         return render_with_caption(card.user, card.user.email)
 
     @admin.display(description="Ships to")
-    def destination(self, card: Card) -> str:
+    def render_address(self, card: Card) -> str:
         address = card.delivery_address
         return render_with_caption(address["city"], get_country_names()[address["country"]])
 
     @admin.display(description="Next step")
-    def next_step(self, card: Card) -> str | None:
+    def render_next_step(self, card: Card) -> str | None:
         if card.state == CardState.ORDERED:
-            return render_link("Mark shipped", self.get_page_url("ship", card.id))
+            return render_link("Mark shipped", self.get_page_url("mark_shipped", card.id))
         if card.state == CardState.SHIPPED:
-            return render_link("Mark delivered", self.get_page_url("deliver", card.id))
+            return render_link("Mark delivered", self.get_page_url("mark_delivered", card.id))
         return None
 
     def is_action_available(self, request: HttpRequest, card: Card, name: str) -> bool:
-        return card.state == (CardState.ORDERED if name == "ship" else CardState.SHIPPED)
+        return card.state == (CardState.ORDERED if name == "mark_shipped" else CardState.SHIPPED)
 
     @action(description="Mark shipped", url_path="ship", variant=ActionVariant.PRIMARY)
-    def ship(self, request: HttpRequest, object_id: str) -> HttpResponse:
+    def mark_shipped(self, request: HttpRequest, object_id: str) -> HttpResponse:
         card = self.get_object_or_404(request, object_id)
 
         def submit(values: dict[str, Any]) -> ActionResult:
@@ -125,7 +125,7 @@ class CardOrderAdmin(ServiceAdmin):
         )
 
     @action(description="Mark delivered", url_path="deliver", variant=ActionVariant.PRIMARY)
-    def deliver(self, request: HttpRequest, object_id: str) -> HttpResponse:
+    def mark_delivered(self, request: HttpRequest, object_id: str) -> HttpResponse:
         card = self.get_object_or_404(request, object_id)
 
         def submit(values: dict[str, Any]) -> ActionResult:

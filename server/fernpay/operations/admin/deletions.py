@@ -32,13 +32,13 @@ class DeletionRequestAdmin(ServiceAdmin):
     list_description = "Each request runs by itself 7 days after the worker files it."
     empty_title = "No deletion requests"
     empty_text = "A request appears here when a worker chooses “Delete my data” in the app."
-    list_display = ["worker", "requested", "due", "closed", "state"]
+    list_display = ["render_worker", "requested", "due", "closed", "state"]
     list_filter = ["status"]
     list_select_related = ["user"]
     search_fields = ["user__full_name", "user__email"]
     search_help_text = "Search by name or email"
     ordering = ["-created_at"]
-    actions_detail = ["cancel"]
+    actions_detail = ["cancel_request"]
 
     requested = build_column("Requested", "created_at")
     due = build_column("Due", "due_at")
@@ -52,12 +52,12 @@ class DeletionRequestAdmin(ServiceAdmin):
     )
 
     @admin.display(description="Worker", ordering="user__full_name")
-    def worker(self, deletion: DeletionRequest) -> str:
+    def render_worker(self, deletion: DeletionRequest) -> str:
         return render_with_caption(deletion.user, deletion.user.email)
 
     def get_sections(self, request: HttpRequest, deletion: DeletionRequest) -> list[Section]:
         facts = [
-            ("Worker", self.worker(deletion)),
+            ("Worker", self.render_worker(deletion)),
             ("Status", self.state(deletion)),
             ("Requested", deletion.created_at),
             ("Due", deletion.due_at),
@@ -74,7 +74,7 @@ class DeletionRequestAdmin(ServiceAdmin):
         return deletion.status == RequestStatus.REQUESTED
 
     @action(description="Cancel request", url_path="cancel")
-    def cancel(self, request: HttpRequest, object_id: str) -> HttpResponse:
+    def cancel_request(self, request: HttpRequest, object_id: str) -> HttpResponse:
         deletion = self.get_object_or_404(request, object_id)
 
         def submit(values: dict[str, Any]) -> ActionResult:

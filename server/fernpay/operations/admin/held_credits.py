@@ -35,7 +35,7 @@ class HeldCreditAdmin(ServiceAdmin):
     )
     empty_title = "No held credits"
     empty_text = "No money has arrived for a closed wallet."
-    list_display = ["arrived", "origin", "amount", "state"]
+    list_display = ["arrived", "origin", "amount", "render_status"]
     list_select_related = ["transfer__transaction"]
     ordering = ["-paid_out_at", "created_at"]
     sortable_by = ()
@@ -46,7 +46,7 @@ class HeldCreditAdmin(ServiceAdmin):
     amount = build_money_column("Amount", "transfer.amount_cents")
 
     @display(description="Status")
-    def state(self, credit: HeldCredit) -> str:
+    def render_status(self, credit: HeldCredit) -> str:
         if credit.paid_out_at:
             return render_badge("Paid out", "success")
         return render_badge("Waiting", "warning")
@@ -55,7 +55,7 @@ class HeldCreditAdmin(ServiceAdmin):
         user = User.objects.get(wallet__available_account=credit.account_id)
         contract = user.contracts.order_by("start_date").last()
         facts = [
-            ("Status", self.state(credit)),
+            ("Status", self.render_status(credit)),
             ("Amount", format_money(credit.transfer.amount_cents)),
             ("From", credit.transfer.transaction),
             ("Arrived", credit.created_at),

@@ -22,10 +22,10 @@ class TransferAdmin(ServiceAdmin):
     list_title = "Ledger"
     list_description = "Every movement of money. Nobody can change or remove one."
     empty_text = "The first deposit starts the ledger."
-    list_display = ["time", "from_account", "to_account", "purpose", "amount"]
+    list_display = ["time", "render_source", "render_destination", "render_transaction", "amount"]
     list_display_links = None
     list_select_related = ["source", "destination", "transaction"]
-    fields = ["time", "from_account", "to_account", "purpose", "amount"]
+    fields = ["time", "render_source", "render_destination", "render_transaction", "amount"]
     # get_search_results does the search. This only makes Django show the field.
     search_fields = ["id"]
     search_help_text = "Search by worker or employer"
@@ -50,15 +50,15 @@ class TransferAdmin(ServiceAdmin):
         return queryset, False
 
     @display(description="From")
-    def from_account(self, transfer: Any) -> str:
+    def render_source(self, transfer: Any) -> str:
         return _render_account(transfer.source, transfer.source_owner)
 
     @display(description="To")
-    def to_account(self, transfer: Any) -> str:
+    def render_destination(self, transfer: Any) -> str:
         return _render_account(transfer.destination, transfer.destination_owner)
 
     @display(description="For")
-    def purpose(self, transfer: Transfer) -> str | None:
+    def render_transaction(self, transfer: Transfer) -> str | None:
         if transaction := transfer.transaction:
             return render_with_caption(transaction.get_type_display(), transaction.counterparty)
         return None

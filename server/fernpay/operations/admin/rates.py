@@ -14,14 +14,14 @@ from unfold.decorators import action
 from unfold.enums import ActionVariant
 
 from fernpay.core.consoles.admin import ActionResult, ServiceAdmin
-from fernpay.core.consoles.display import build_column, render_badge, render_with_caption
+from fernpay.core.consoles.display import render_badge, render_with_caption
 from fernpay.core.consoles.forms import ActionForm
-from fernpay.core.consoles.sections import FactList, Link, Notice, Section
+from fernpay.core.consoles.sections import Link, Notice, Section
 from fernpay.core.currencies import USD
 from fernpay.fx import expiry
 from fernpay.fx.models import FxRate, HeldRate
 from fernpay.fx.rate_files import import_rate_file
-from fernpay.fx.updates import MAX_RATE_CHANGE, confirm_held_rate, discard_held_rate
+from fernpay.fx.updates import MAX_RATE_CHANGE
 from fernpay.fx.wise import is_wise_configured
 from fernpay.operations.site import operations_site
 
@@ -68,15 +68,11 @@ class RateFileForm(ActionForm):
     )
 
 
-class HeldRateForm(ActionForm):
-    expected_rate = forms.DecimalField(widget=forms.HiddenInput)
-
-
 class BaseRateAdmin(ServiceAdmin):
     ordering = ["currency"]
 
     @admin.display(description="Currency", ordering="currency")
-    def currency_name(self, row: FxRate | HeldRate) -> str:
+    def render_currency(self, row: FxRate | HeldRate) -> str:
         return render_with_caption(row.currency, get_currency_name(row.currency, locale="en"))
 
 
@@ -85,23 +81,23 @@ class FxRateAdmin(BaseRateAdmin):
     list_description = "Quotes, expenses and payroll use these rates without a markup."
     empty_title = "No rates yet"
     empty_text = "Import a file, or connect Wise to load rates automatically."
-    list_display = ["currency_name", "units", "updated", "state"]
+    list_display = ["render_currency", "format_current_rate", "format_age", "render_status"]
     list_display_links = None
-    fields = ["currency", "units", "updated"]
+    fields = ["currency", "format_current_rate", "format_age"]
     search_fields = ["currency"]
     search_help_text = "Search by currency code"
     actions_list = ["import_rates"]
 
     @admin.display(description="Per US dollar", ordering="rate")
-    def units(self, row: FxRate) -> str:
+    def format_current_rate(self, row: FxRate) -> str:
         return format_rate(row.rate)
 
     @admin.display(description="Updated", ordering="fetched_at")
-    def updated(self, row: FxRate) -> str:
+    def format_age(self, row: FxRate) -> str:
         return naturaltime(row.fetched_at)
 
     @admin.display(description="Status")
-    def state(self, row: FxRate) -> str:
+    def render_status(self, row: FxRate) -> str:
         if expiry.get_expiry_time(row) < timezone.now():
             return render_badge("Stale", "danger")
         if row.fetched_at < expiry.get_warning_cutoff():
@@ -136,85 +132,3 @@ class FxRateAdmin(BaseRateAdmin):
             submit_label="Import rates",
             submit=submit,
         )
-
-
-@admin.register(HeldRate, site=operations_site)
-class HeldRateAdmin(BaseRateAdmin):
-    list_description = "Until you confirm a new rate, the previous one is used while it is current."
-    empty_title = "No rates are held"
-    empty_text = (
-        f"A rate appears here if it is not positive or moves by over {MAX_RATE_CHANGE:.0%}."
-    )
-    list_display = ["currency_name", "previous", "proposed", "movement", "source", "received"]
-    actions_detail = ["discard_rate", "confirm_rate"]
-
-    received = build_column("Received", "fetched_at")
-
-    @admin.display(description="Previous rate")
-    def previous(self, row: HeldRate) -> str:
-        return format_rate(row.previous_rate)
-
-    @admin.display(description="New rate")
-    def proposed(self, row: HeldRate) -> str:
-        return format_rate(row.rate)
-
-    @admin.display(description="Change")
-    def movement(self, row: HeldRate) -> str:
-        if row.rate <= 0 or row.previous_rate is None:
-            return render_badge("Not positive", "danger")
-        return render_badge(f"{row.rate / row.previous_rate - 1:+,.1%}", "warning")
-
-    def get_sections(self, request: HttpRequest, row: HeldRate) -> list[Section]:
-        return [FactList("Units per US dollar", self._list_facts(row))]
-
-    def is_action_available(self, request: HttpRequest, row: HeldRate, name: str) -> bool:
-        return name != "confirm_rate" or row.rate > 0
-
-    @action(description="Confirm rate", url_path="confirm", variant=ActionVariant.PRIMARY)
-    def confirm_rate(self, request: HttpRequest, object_id: str) -> HttpResponse:
-        row = self.get_object_or_404(request, object_id)
-
-        def submit(values: dict[str, Any]) -> ActionResult:
-            confirm_held_rate(currency=row.currency, **values)
-            rate = format_rate(values["expected_rate"])
-            return ActionResult(row, f"Confirmed {rate} {row.currency} per US dollar.")
-
-        return self.run_action(
-            request,
-            title=f"Confirm the {row.currency} rate",
-            description="Check it against another source. Withdrawals and payroll use it at once.",
-            summary=self._list_facts(row),
-            form_class=HeldRateForm,
-            initial={"expected_rate": row.rate},
-            submit_label="Confirm rate",
-            submit=submit,
-        )
-
-    @action(description="Discard", url_path="discard")
-    def discard_rate(self, request: HttpRequest, object_id: str) -> HttpResponse:
-        row = self.get_object_or_404(request, object_id)
-
-        def submit(values: dict[str, Any]) -> ActionResult:
-            discard_held_rate(currency=row.currency)
-            return ActionResult(
-                row, f"Discarded {format_rate(row.rate)} {row.currency} per US dollar."
-            )
-
-        return self.run_action(
-            request,
-            title=f"Discard the new {row.currency} rate",
-            description="The previous rate stays in use until it is replaced or goes stale.",
-            summary=self._list_facts(row),
-            submit_label="Discard rate",
-            submit=submit,
-            is_destructive=True,
-        )
-
-    def _list_facts(self, row: HeldRate) -> list[tuple[str, object]]:
-        return [
-            ("Previous rate", self.previous(row)),
-            ("New rate", self.proposed(row)),
-            ("Change", self.movement(row)),
-            ("Source", row.get_source_display()),
-            ("Received", row.fetched_at),
-        ]

@@ -13,11 +13,11 @@ class LoginAdmin(BaseTeamAdmin):
     list_title = "Logins"
     list_description = "Invite operators here, and an employer’s admins from that employer’s page."
     invitation_title = "Invite an operator"
-    list_display = ["person", "role", "last_sign_in", "access"]
+    list_display = ["render_name", "render_role", "last_sign_in", "render_status"]
     list_select_related = ["membership__employer"]
 
     @display(description="Role", ordering="membership__employer__name")
-    def role(self, staff_user: StaffUser) -> str:
+    def render_role(self, staff_user: StaffUser) -> str:
         if staff_user.is_operator:
             return "Operator"
         return f"Admin of {staff_user.membership.employer}"

@@ -61,27 +61,27 @@ class SuspensionFilter(admin.SimpleListFilter):
 class WorkerAdmin(ServiceAdmin):
     empty_title = "No workers yet"
     empty_text = "A worker appears here after their first sign-in to the app."
-    list_display = ["worker", "country_name", "available", "pending", "state"]
+    list_display = ["render_worker", "get_country_name", "available", "pending", "render_status"]
     list_filter = [SuspensionFilter]
     list_select_related = ["wallet__available_account", "wallet__pending_account"]
     search_fields = ["full_name", "email", "^id"]
     search_help_text = "Search by name, email or reference"
     ordering = ["-created_at"]
-    actions_detail = ["suspend", "lift_suspension"]
+    actions_detail = ["suspend_worker", "lift_suspension"]
 
     available = build_money_column("Available", "wallet.available_account.balance_cents")
     pending = build_money_column("Pending", "wallet.pending_account.balance_cents")
 
     @display(description="Worker", ordering="full_name")
-    def worker(self, user: User) -> str:
+    def render_worker(self, user: User) -> str:
         return render_with_caption(user, user.email)
 
     @display(description="Country", ordering="country")
-    def country_name(self, user: User) -> str | None:
+    def get_country_name(self, user: User) -> str | None:
         return get_country_names().get(user.country)
 
     @display(description="Status")
-    def state(self, user: User) -> str:
+    def render_status(self, user: User) -> str:
         if user.deletion_status in (DeletionStatus.PROCESSING, DeletionStatus.DONE):
             return render_badge("Deleted")
         if user.suspension_reason:
@@ -104,9 +104,9 @@ class WorkerAdmin(ServiceAdmin):
             FactList(
                 "Profile",
                 [
-                    ("Status", self.state(user)),
+                    ("Status", self.render_status(user)),
                     ("Email", user.email),
-                    ("Country", self.country_name(user)),
+                    ("Country", self.get_country_name(user)),
                     ("Joined", user.created_at.date()),
                     ("Reference", get_worker_reference(user)),
                 ],
@@ -122,10 +122,10 @@ class WorkerAdmin(ServiceAdmin):
         ]
 
     def is_action_available(self, request: HttpRequest, user: User, name: str) -> bool:
-        return name == ("lift_suspension" if user.suspension_reason else "suspend")
+        return name == ("lift_suspension" if user.suspension_reason else "suspend_worker")
 
-    @action(description="Suspend", icon="pause_circle")
-    def suspend(self, request: HttpRequest, object_id: str) -> HttpResponse:
+    @action(description="Suspend", url_path="suspend", icon="pause_circle")
+    def suspend_worker(self, request: HttpRequest, object_id: str) -> HttpResponse:
         user = self.get_object_or_404(request, object_id)
 
         def submit(values: dict[str, Any]) -> ActionResult:

@@ -40,7 +40,7 @@ def test_order_page_escapes_address(operator_client):
 
 
 def test_ship_action_stores_tracking_number(operator_client, card):
-    submit_action(operator_client, get_url("ship", card.id), tracking_number="DHL 4410")
+    submit_action(operator_client, get_url("mark_shipped", card.id), tracking_number="DHL 4410")
 
     card.refresh_from_db()
     assert (card.state, card.tracking_number) == (CardState.SHIPPED, "DHL 4410")
@@ -49,14 +49,14 @@ def test_ship_action_stores_tracking_number(operator_client, card):
 def test_deliver_action_makes_card_inactive(operator_client, card):
     mark_card_shipped(card=card)
 
-    submit_action(operator_client, get_url("deliver", card.id))
+    submit_action(operator_client, get_url("mark_delivered", card.id))
 
     card.refresh_from_db()
     assert card.state == CardState.INACTIVE
 
 
 def test_employer_admin_cannot_ship_card(console_client, card):
-    submit_action(console_client, get_url("ship", card.id))
+    submit_action(console_client, get_url("mark_shipped", card.id))
 
     card.refresh_from_db()
     assert card.state == CardState.ORDERED

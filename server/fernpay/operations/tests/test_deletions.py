@@ -33,7 +33,7 @@ def test_detail_shows_money_that_arrived(operator_client, worker, deletion):
 
 
 def test_cancel_action_keeps_account(operator_client, worker, deletion):
-    submit_action(operator_client, get_url("cancel", deletion.id))
+    submit_action(operator_client, get_url("cancel_request", deletion.id))
 
     worker.refresh_from_db()
     assert worker.deletion_status == "none"

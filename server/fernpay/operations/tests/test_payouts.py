@@ -40,12 +40,13 @@ def test_queue_has_constant_query_count(operator_client, payout, django_assert_m
         operator_client.get(get_url("changelist"))
 
 
-def test_full_details_show_only_after_export(operator_client, payout):
-    page_before = operator_client.get(get_url("change", payout.id)).text
+def test_details_are_masked_before_export(operator_client, payout):
+    assert "amara@example.com" not in operator_client.get(get_url("change", payout.id)).text
 
+
+def test_full_details_show_after_export(operator_client, payout):
     post_action(operator_client, "export_payout", payout)
 
-    assert "amara@example.com" not in page_before
     assert "amara@example.com" in operator_client.get(get_url("change", payout.id)).text
 
 

@@ -12,7 +12,7 @@ REASON = "We are checking a sign-in from a new country."
 
 @pytest.fixture
 def suspended_worker(operator_client, worker):
-    url = reverse("operations:users_user_suspend", args=[worker.id])
+    url = reverse("operations:users_user_suspend_worker", args=[worker.id])
     submit_action(operator_client, url, reason=REASON)
     worker.refresh_from_db()
     return worker

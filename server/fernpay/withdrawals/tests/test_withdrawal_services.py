@@ -10,7 +10,7 @@ from fernpay.withdrawals.services.withdrawals import create_closing_withdrawal, 
 from fernpay.withdrawals.tests.factories import add_destination, quote_destination, withdraw_funds
 
 
-def close_balance(balance_cents, type="bank", currency="USD"):
+def withdraw_closing_balance(balance_cents, type="bank", currency="USD"):
     user = create_worker(balance_cents=balance_cents)
     return create_closing_withdrawal(user=user, destination=add_destination(user, type, currency))
 
@@ -40,7 +40,7 @@ def test_quote_is_refused_after_balance_falls(worker):
 
 @pytest.mark.parametrize("balance_cents", [1, 999])
 def test_closing_withdrawal_takes_whole_balance_without_fee(db, balance_cents):
-    withdrawal = close_balance(balance_cents)
+    withdrawal = withdraw_closing_balance(balance_cents)
 
     assert (withdrawal.fee_cents, withdrawal.target_amount_minor) == (0, balance_cents)
     assert get_balances(withdrawal.user) == (0, balance_cents)
@@ -49,20 +49,20 @@ def test_closing_withdrawal_takes_whole_balance_without_fee(db, balance_cents):
 @pytest.mark.parametrize("balance_cents", [0, 1000])
 def test_closing_withdrawal_is_only_for_balance_under_minimum(db, balance_cents):
     with raises_domain_error("closing_withdrawal_unavailable"):
-        close_balance(balance_cents)
+        withdraw_closing_balance(balance_cents)
 
 
 def test_closing_withdrawal_goes_to_operator_queue(db, settings):
     settings.PAYOUT_PROVIDERS = {"bank": "wise"}
 
-    assert close_balance(500).provider == "operator"
+    assert withdraw_closing_balance(500).provider == "operator"
 
 
 def test_closing_withdrawal_that_rounds_to_zero_is_refused(db):
     set_rates(TWD="32.3")
 
     with raises_domain_error("amount_too_small"):
-        close_balance(1, "paypal", "TWD")
+        withdraw_closing_balance(1, "paypal", "TWD")
 
 
 def test_erasure_removes_destinations_and_their_copies(worker):

@@ -17,9 +17,8 @@ class SettlementForm(ActionForm):
     def __init__(self, *args: Any, payout: Withdrawal, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)
         if was_sent_to_provider(payout):
-            self.fields[
-                "provider_confirmation"
-            ].label = f"{payout.get_provider_display()}’s confirmation"
+            label = f"{payout.get_provider_display()}’s confirmation"
+            self.fields["provider_confirmation"].label = label
         else:
             del self.fields["provider_confirmation"]
 

@@ -12,7 +12,7 @@ def resubmitting_payout(provider, payout):
     return run_tasks()
 
 
-def fail_by_hand(payout, provider_confirmation="Case 4417"):
+def mark_payout_failed(payout, provider_confirmation="Case 4417"):
     return mark_failed(
         withdrawal_id=payout.id,
         failure_code="not_sent",
@@ -22,25 +22,25 @@ def fail_by_hand(payout, provider_confirmation="Case 4417"):
 
 def test_payout_being_resubmitted_cannot_be_failed(resubmitting_payout):
     with raises_domain_error("payout_in_progress"):
-        fail_by_hand(resubmitting_payout)
+        mark_payout_failed(resubmitting_payout)
 
 
 def test_payout_in_progress_at_provider_cannot_be_failed(payout):
     run_tasks()
 
     with raises_domain_error("payout_in_progress"):
-        fail_by_hand(payout)
+        mark_payout_failed(payout)
 
 
 def test_unconfirmed_payout_needs_providers_confirmation(resubmitting_payout):
     run_tasks(days=4)
 
     with raises_domain_error("provider_confirmation_required"):
-        fail_by_hand(resubmitting_payout, provider_confirmation="")
+        mark_payout_failed(resubmitting_payout, provider_confirmation="")
 
 
 def test_providers_confirmation_is_kept_with_outcome(resubmitting_payout):
-    failed = fail_by_hand(run_tasks(days=4))
+    failed = mark_payout_failed(run_tasks(days=4))
 
     assert (failed.state, failed.provider_confirmation) == ("failed", "Case 4417")
 

@@ -1,3 +1,5 @@
+import pytest
+
 from dev.providers.server import FakeResponse
 from fernpay.ledger.tests.factories import get_balances
 from fernpay.notifications.models import OperatorAlert
@@ -109,8 +111,8 @@ def test_late_partial_return_credits_amount_received_once(worker, provider, payo
     assert get_balances(worker) == (47_450, 0)
 
 
-def test_polling_ends_60_days_after_completion(provider, payout):
+@pytest.mark.parametrize(("day_count", "is_scheduled"), [(59, True), (61, False)])
+def test_polling_ends_60_days_after_completion(provider, payout, day_count, is_scheduled):
     run_until_paid(provider)
 
-    assert run_tasks(days=59).next_call_at is not None
-    assert run_tasks(days=61).next_call_at is None
+    assert bool(run_tasks(days=day_count).next_call_at) is is_scheduled
