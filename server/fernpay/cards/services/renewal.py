@@ -7,6 +7,7 @@ from django.utils import timezone
 from fernpay.cards.models import Card, CardKind, CardState
 from fernpay.cards.notices import notify_of_card
 from fernpay.cards.services.issuing import compute_expiry_date, replace_card
+from fernpay.core.background import process_each
 from fernpay.core.dates import format_date
 
 EXPIRY_NOTICE_PERIOD = timedelta(days=30)
@@ -14,15 +15,18 @@ EXPIRY_NOTICE_PERIOD = timedelta(days=30)
 
 def renew_cards() -> None:
     """Renew each expired card, and announce the expiry of a physical card once beforehand."""
-    for card_id in list(_get_due_cards().values_list("id", flat=True)):
-        with transaction.atomic():
-            card = _get_due_cards().select_for_update(no_key=True).filter(id=card_id).first()
-            if card is None:
-                continue
-            if card.is_expired:
-                _renew_card(card)
-            elif card.kind == CardKind.PHYSICAL and not card.is_expiry_announced:
-                _announce_expiry(card)
+    process_each(_get_due_cards().only("id").order_by("created_at"), _process_due_card)
+
+
+@transaction.atomic
+def _process_due_card(due_card: Card) -> None:
+    card = _get_due_cards().select_for_update(no_key=True).filter(id=due_card.id).first()
+    if card is None:
+        return
+    if card.is_expired:
+        _renew_card(card)
+    elif card.kind == CardKind.PHYSICAL and not card.is_expiry_announced:
+        _announce_expiry(card)
 
 
 def _get_due_cards() -> QuerySet[Card]:

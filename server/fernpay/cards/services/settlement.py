@@ -10,6 +10,7 @@ from django.utils import timezone
 from fernpay.cards.conversion import convert_spend_amount
 from fernpay.cards.models import CardRefund, CardSpend, SpendState
 from fernpay.cards.notices import notify_of_spend
+from fernpay.core.background import process_each
 from fernpay.core.errors import DomainError
 from fernpay.core.money import format_money
 from fernpay.ledger.accounts import lock_wallet
@@ -79,9 +80,12 @@ def release_expired_holds() -> None:
     expired_spends = CardSpend.objects.filter(
         state=SpendState.AUTHORIZED, created_at__lte=timezone.now() - HOLD_DURATION
     )
-    for authorization_id in list(expired_spends.values_list("authorization_id", flat=True)):
-        with atomic():
-            _release_hold(_lock_spend(authorization_id))
+    process_each(expired_spends.order_by("created_at"), _release_expired_hold)
+
+
+@atomic
+def _release_expired_hold(spend: CardSpend) -> None:
+    _release_hold(_lock_spend(spend.authorization_id))
 
 
 @atomic

@@ -11,8 +11,15 @@ from fernpay.cards.selectors import get_live_cards
 from fernpay.cards.services.controls import get_card_details, set_card_frozen
 from fernpay.cards.services.issuing import replace_card
 from fernpay.cards.tasks import renew_expiring_cards
-from fernpay.cards.tests.factories import ADDRESS, PIN, request_spend
+from fernpay.cards.tests.factories import (
+    ADDRESS,
+    PIN,
+    create_cardholder,
+    create_virtual_card,
+    request_spend,
+)
 from fernpay.core.dates import ONE_DAY
+from fernpay.users.services import update_profile
 
 
 def replace_all_keys(settings):
@@ -105,3 +112,13 @@ def test_expiry_of_physical_card_is_announced_once(worker, physical_card, time_m
     renew_expiring_cards()
 
     assert worker.notifications.filter(title__contains="expires on").count() == 1
+
+
+def test_failing_renewal_does_not_delay_other_cards(worker, card, time_machine):
+    other_card = create_virtual_card(create_cardholder())
+    update_profile(user=worker, time_zone="Unknown/Zone")
+    time_machine.move_to(other_card.expires_on + ONE_DAY)
+
+    renew_expiring_cards()
+
+    assert not Card.objects.get(id=other_card.id).is_expired

@@ -2,12 +2,14 @@ from datetime import timedelta
 
 import pytest
 from django.db.models import Sum
+from django.utils import timezone
 
+from fernpay.cards.models import CardSpend
 from fernpay.cards.services.controls import set_card_frozen
 from fernpay.cards.services.issuing import replace_card
 from fernpay.cards.services.settlement import capture_spend, refund_spend, reverse_spend
 from fernpay.cards.tasks import release_expired_authorizations
-from fernpay.cards.tests.factories import request_spend
+from fernpay.cards.tests.factories import create_spend, request_spend
 from fernpay.core.tests.assertions import raises_domain_error
 from fernpay.fx.tests.factories import set_rates
 from fernpay.ledger.accounts import close_wallet
@@ -140,6 +142,17 @@ def test_hold_is_released_after_seven_days(worker, card, time_machine, age, expe
     release_expired_authorizations()
 
     assert get_balances(worker) == expected_balances
+
+
+def test_failing_release_does_not_delay_other_holds(worker, card, time_machine):
+    invalid_spend = create_spend(card, 100)
+    CardSpend.objects.filter(id=invalid_spend.id).update(net_cents=1_000_000)
+    authorize_amount(card, 3000)
+    time_machine.move_to(timezone.now() + timedelta(days=8))
+
+    release_expired_authorizations()
+
+    assert get_balances(worker) == (49_900, 100)
 
 
 def test_refund_is_linked_to_its_spend(hold):

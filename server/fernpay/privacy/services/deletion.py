@@ -1,13 +1,12 @@
 """The states of a deletion request. The worker's row lock serializes every change of state."""
 
-import logging
-from collections.abc import Callable
 from datetime import timedelta
 from zoneinfo import ZoneInfo
 
 from django.db import transaction
 from django.utils import timezone
 
+from fernpay.core.background import process_each
 from fernpay.core.dates import format_date
 from fernpay.core.errors import DomainError
 from fernpay.core.mail import build_email
@@ -20,8 +19,6 @@ from fernpay.privacy.services.erasure import erase_worker_data
 from fernpay.users.models import DeletionStatus, User
 from fernpay.users.services import lock_user
 from fernpay.users.sessions import revoke_sessions
-
-logger = logging.getLogger(__name__)
 
 CANCELLATION_PERIOD = timedelta(days=7)
 OPEN_STATUSES = (RequestStatus.REQUESTED, RequestStatus.PROCESSING)
@@ -72,20 +69,19 @@ def advance_due_requests() -> None:
 
     Erasure waits for the next run, so that API calls in flight at sign-out cannot write after it.
     """
-    steps: dict[str, Callable[[DeletionRequest], None]] = {
-        RequestStatus.REQUESTED: _start_processing,
-        RequestStatus.PROCESSING: _finish_processing,
-    }
     due_requests = DeletionRequest.objects.filter(closed_at=None, due_at__lte=timezone.now())
-    for due_request in due_requests.select_related("user"):
-        try:
-            with transaction.atomic():
-                request = lock_user(due_request.user).deletion_requests.get(id=due_request.id)
-                if request.status == due_request.status:
-                    steps[request.status](request)
-        except Exception:
-            # One failing request must not delay the others. The next run retries it.
-            logger.exception("Deletion request %s failed", due_request.id)
+    process_each(due_requests.select_related("user"), _advance_request)
+
+
+@transaction.atomic
+def _advance_request(due_request: DeletionRequest) -> None:
+    request = lock_user(due_request.user).deletion_requests.get(id=due_request.id)
+    if request.status != due_request.status:
+        return
+    if request.status == RequestStatus.REQUESTED:
+        _start_processing(request)
+    else:
+        _finish_processing(request)
 
 
 def _start_processing(request: DeletionRequest) -> None:
