@@ -3,13 +3,23 @@ import type { ExpoConfig } from 'expo/config';
 const APPLICATION_ID = 'com.fernpay.app';
 const BRAND_COLOR = '#033921';
 const RELEASE_VARIABLES = [
+  'EAS_PROJECT_ID',
   'EXPO_PUBLIC_API_URL',
   'EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID',
   'EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID',
+  'GOOGLE_SERVICES_JSON',
 ];
 
-// Only a development client talks to a server without TLS.
-const allowsCleartext = process.env.BUILD_PROFILE === 'development';
+// Libraries declare these. Two more must stay: the camera needs WRITE_EXTERNAL_STORAGE up to
+// Android 9, and expo-screen-capture needs DETECT_SCREEN_CAPTURE at startup from Android 14.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.READ_MEDIA_IMAGES',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+];
+
+const isDevelopmentBuild = process.env.BUILD_PROFILE === 'development';
 
 function validateReleaseVariables(variables: NodeJS.ProcessEnv): void {
   const missingNames = RELEASE_VARIABLES.filter((name) => !variables[name]);
@@ -23,7 +33,15 @@ function validateReleaseVariables(variables: NodeJS.ProcessEnv): void {
   }
 }
 
-if (process.env.BUILD_PROFILE === 'release') {
+/** The plugin only uploads source maps and symbols, and fails the build if it cannot. */
+function getSentryPlugins(): [string, object][] {
+  const organization = process.env.SENTRY_ORG;
+  const project = process.env.SENTRY_PROJECT;
+  return organization && project ? [['@sentry/react-native/expo', { organization, project }]] : [];
+}
+
+// EAS CLI also reads this file, before it has fetched the variables. Only the builder has them all.
+if (process.env.EAS_BUILD && !isDevelopmentBuild) {
   validateReleaseVariables(process.env);
 }
 
@@ -32,20 +50,21 @@ const config: ExpoConfig = {
   slug: 'fernpay',
   version: '1.0.0',
   platforms: ['ios', 'android'],
-  // Google redirects to the application ID as a scheme.
-  scheme: ['fernpay', APPLICATION_ID],
+  scheme: 'fernpay',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: allowsCleartext } },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: isDevelopmentBuild } },
   },
   android: {
     package: APPLICATION_ID,
+    // Google redirects to the application ID as a scheme. On iOS, Expo registers it by default.
+    scheme: APPLICATION_ID,
     allowBackup: false,
-    // Android issues a push token only with this file, which is an EAS file variable.
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -54,9 +73,11 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    './plugins/withoutRecentsScreenshot.ts',
     '@react-native-community/datetimepicker',
-    '@sentry/react-native/expo',
-    ['expo-build-properties', { android: { usesCleartextTraffic: allowsCleartext } }],
+    ...getSentryPlugins(),
+    ['expo-build-properties', { android: { usesCleartextTraffic: isDevelopmentBuild } }],
+    ['expo-dev-client', { addGeneratedScheme: isDevelopmentBuild }],
     'expo-font',
     [
       'expo-image-picker',
@@ -70,7 +91,8 @@ const config: ExpoConfig = {
       'expo-local-authentication',
       { faceIDPermission: 'Fernpay uses Face ID to confirm withdrawals and show card details.' },
     ],
-    'expo-localization',
+    // All text is English, so a phone set to Arabic or Hebrew must not mirror the layout.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     'expo-secure-store',
     [

@@ -40,5 +40,10 @@ module.exports = {
   projects: [
     createProject('ios', ['**/*.test.ts?(x)', '!**/*.android.test.ts?(x)']),
     createProject('android', ['**/*.android.test.ts?(x)']),
+    {
+      displayName: 'config',
+      testMatch: ['<rootDir>/app.config.test.ts'],
+      modulePathIgnorePatterns: ['<rootDir>/server'],
+    },
   ],
 };

@@ -9,7 +9,7 @@ const GOOGLE_ENDPOINTS = {
   tokenEndpoint: 'https://oauth2.googleapis.com/token',
 };
 
-export function getGoogleClientId(): string | undefined {
+function getGoogleClientId(): string | undefined {
   return Platform.select({
     ios: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
     android: process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID,
