@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 
 import { setApiUrl } from '@/api/httpClient';
 import type { AppConfig } from '@/config';
+import { loadLaunchUrl } from '@/navigation/linking';
 import type { Services } from '@/services';
 import { restoreSession } from '@/store/auth.store';
 import { usePreferencesStore } from '@/store/preferences.store';
@@ -23,6 +24,7 @@ export function useStartup(config: AppConfig, services: Services): boolean {
       }),
       usePreferencesStore.persist.rehydrate(),
       restoreSession(services.secureStorage),
+      loadLaunchUrl(),
     ]).then(() => setIsReady(true));
   }, [config, services]);
 

@@ -4,13 +4,11 @@ import type { ReactNode } from 'react';
 
 import { useColors, useThemeName } from '@/theme/useColors';
 
-import { DEEP_LINK_PREFIX, navigationRef } from './navigationRef';
+import { linking } from './linking';
+import { navigationRef } from './navigationRef';
 import { RootStack } from './RootStack';
 
 const Navigation = createStaticNavigation(RootStack);
-
-// initialRouteName puts the tabs below a deep-linked screen, so that Back has a target.
-const LINKING = { prefixes: [DEEP_LINK_PREFIX], config: { initialRouteName: 'Tabs' } };
 
 export function AppNavigation(): ReactNode {
   const isDark = useThemeName() === 'dark';
@@ -21,7 +19,7 @@ export function AppNavigation(): ReactNode {
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <Navigation
         ref={navigationRef}
-        linking={LINKING}
+        linking={linking}
         theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}
       />
     </>

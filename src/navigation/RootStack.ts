@@ -1,9 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createElement } from 'react';
 
-import { AwaitingInvitationScreen } from '@/screens/signIn/AwaitingInvitationScreen';
 import { SignInScreen } from '@/screens/signIn/SignInScreen';
 import { useAuthStore } from '@/store/auth.store';
 
+import { InvitationGate } from './InvitationGate';
 import { MainTabs } from './MainTabs';
 import { activityScreens } from './routes/activity.routes';
 import { autoWithdrawalScreens } from './routes/autoWithdrawal.routes';
@@ -26,20 +27,15 @@ function useIsSignedOut(): boolean {
   return !useIsSignedIn();
 }
 
-function useIsAwaitingInvitation(): boolean {
-  return useAuthStore((state) => state.session?.isAwaitingInvitation === true);
-}
-
-function useHasContract(): boolean {
-  return useAuthStore((state) => state.session?.isAwaitingInvitation === false);
-}
-
 export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   screens: {
     SignIn: { screen: SignInScreen, if: useIsSignedOut },
-    AwaitingInvitation: { screen: AwaitingInvitationScreen, if: useIsAwaitingInvitation },
-    Tabs: { screen: MainTabs, if: useHasContract },
+    Tabs: {
+      screen: MainTabs,
+      if: useIsSignedIn,
+      layout: ({ children }) => createElement(InvitationGate, null, children),
+    },
   },
   groups: {
     SignedIn: {

@@ -2,5 +2,3 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 
 /** For navigating from outside a screen, as listeners do. */
 export const navigationRef = createNavigationContainerRef();
-
-export const DEEP_LINK_PREFIX = 'fernpay://';

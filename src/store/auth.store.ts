@@ -1,9 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
 import type { SecureStorageService } from '@/services/secureStorage';
 
 export const SESSION_KEY = 'session';
 export const DEVICE_SECRET_KEY = 'deviceSecret';
+export const HAS_LAUNCHED_KEY = 'hasLaunched';
 
 export interface AuthSession {
   sessionToken: string;
@@ -23,6 +25,12 @@ export function setAuthSession(session: AuthSession | null): void {
 }
 
 export async function restoreSession(secureStorage: SecureStorageService): Promise<void> {
+  // The iOS keychain outlives the app, and deleting the app must sign the phone out.
+  if (!(await AsyncStorage.getItem(HAS_LAUNCHED_KEY))) {
+    await secureStorage.removeItem(SESSION_KEY);
+    await secureStorage.removeItem(DEVICE_SECRET_KEY);
+    await AsyncStorage.setItem(HAS_LAUNCHED_KEY, 'true');
+  }
   const storedSession = await secureStorage.getItem(SESSION_KEY);
   setAuthSession(storedSession ? (JSON.parse(storedSession) as AuthSession) : null);
 }

@@ -1,12 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { Linking } from 'react-native';
 
 import type { StepUp } from '@/api/generated';
 import { App } from '@/App';
-import { DEEP_LINK_PREFIX, navigationRef } from '@/navigation/navigationRef';
+import { DEEP_LINK_PREFIX } from '@/navigation/linking';
+import { navigationRef } from '@/navigation/navigationRef';
 import type { Services } from '@/services';
-import { type AuthSession, DEVICE_SECRET_KEY, SESSION_KEY } from '@/store/auth.store';
+import {
+  type AuthSession,
+  DEVICE_SECRET_KEY,
+  HAS_LAUNCHED_KEY,
+  SESSION_KEY,
+} from '@/store/auth.store';
 import { usePreferencesStore } from '@/store/preferences.store';
 import { hideToast } from '@/store/toast.store';
 
@@ -42,6 +49,7 @@ export async function renderApp({
       userId,
       isAwaitingInvitation: false,
     };
+    await AsyncStorage.setItem(HAS_LAUNCHED_KEY, 'true');
     await services.secureStorage.setItem(SESSION_KEY, JSON.stringify(session));
     await services.secureStorage.setItem(DEVICE_SECRET_KEY, 'device-secret');
   }

@@ -6,10 +6,10 @@ import { renderApp } from '@/testing/renderApp';
 it('sends the token of the link', async () => {
   const requests = mockEndpoint('post', '/me/email-confirmation', null);
 
-  await renderApp({ link: 'confirm-email/confirm.1a.b-c_d' });
+  await renderApp({ link: 'confirm-email/confirm%3A1a%3Ab-c_d' });
 
   expect(await screen.findByText('Email confirmed')).toBeVisible();
-  expect(requests[0]?.body).toEqual({ token: 'confirm.1a.b-c_d' });
+  expect(requests[0]?.body).toEqual({ token: 'confirm:1a:b-c_d' });
 });
 
 it('shows why a link was refused', async () => {

@@ -12,7 +12,6 @@ import { StackHeader } from '@/components/ui/ScreenHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { ConfirmEmailCard } from '@/components/work/ConfirmEmailCard';
-import { getAuthSession } from '@/store/auth.store';
 
 /** The target of the emailed confirmation link. */
 export function ConfirmEmailScreen({ route }: StaticScreenProps<{ token: string }>): ReactNode {
@@ -22,12 +21,6 @@ export function ConfirmEmailScreen({ route }: StaticScreenProps<{ token: string 
   const { mutate: confirmEmail, error, isSuccess } = useConfirmEmail();
 
   useEffect(() => confirmEmail({ token }), [confirmEmail, token]);
-
-  // The link can start the app, and then this screen has none below it.
-  function openFirstScreen(): void {
-    const name = getAuthSession()?.isAwaitingInvitation ? 'AwaitingInvitation' : 'Tabs';
-    navigation.reset({ routes: [{ name }] });
-  }
 
   function renderOutcome(): ReactNode {
     if (isSuccess) {
@@ -57,7 +50,7 @@ export function ConfirmEmailScreen({ route }: StaticScreenProps<{ token: string 
       footer={
         <Button
           label={t(isSuccess ? 'common:continue' : 'common:close')}
-          onPress={openFirstScreen}
+          onPress={navigation.goBack}
         />
       }
     >
