@@ -4,7 +4,6 @@ import './browserPolyfills';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { type ReactNode, use } from 'react';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/App';
 
@@ -31,10 +30,9 @@ const servicesPromise = loadDevServices();
 function DevApp(): ReactNode {
   const services = use(servicesPromise);
   return (
-    <SafeAreaProvider>
-      <App config={config} services={services} />
+    <App config={config} services={services}>
       <StandInPromptHost />
-    </SafeAreaProvider>
+    </App>
   );
 }
 

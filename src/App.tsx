@@ -12,6 +12,7 @@ import { ToastHost } from '@/components/ui/ToastHost';
 import type { AppConfig } from '@/config';
 import { useStartup } from '@/hooks/useStartup';
 import { AppearanceListener } from '@/listeners/AppearanceListener';
+import { AppSwitcherListener } from '@/listeners/AppSwitcherListener';
 import { ConnectivityListener } from '@/listeners/ConnectivityListener';
 import { DeletionListener } from '@/listeners/DeletionListener';
 import { LiveUpdateListener } from '@/listeners/LiveUpdateListener';
@@ -28,9 +29,11 @@ void SplashScreen.preventAutoHideAsync();
 interface AppProps {
   config: AppConfig;
   services: Services;
+  /** Any views that `services` need, rendered inside the app's providers. */
+  children?: ReactNode;
 }
 
-export function App({ config, services }: AppProps): ReactNode {
+export function App({ config, services, children }: AppProps): ReactNode {
   const isReady = useStartup(config, services);
   const userId = useAuthStore((state) => state.session?.userId);
   if (!isReady) {
@@ -52,6 +55,7 @@ export function App({ config, services }: AppProps): ReactNode {
               </QueryProvider>
             </ErrorBoundary>
             <ToastHost />
+            {children}
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
@@ -62,6 +66,7 @@ export function App({ config, services }: AppProps): ReactNode {
 function SignedInListeners(): ReactNode {
   return (
     <>
+      <AppSwitcherListener />
       <ProfileListener />
       <OutboxListener />
       <LiveUpdateListener />

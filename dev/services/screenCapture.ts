@@ -4,4 +4,6 @@ import type { ScreenCaptureService } from '@/services/screenCapture';
 export const browserScreenCaptureService: ScreenCaptureService = {
   preventCapture: () => Promise.resolve(),
   allowCapture: () => Promise.resolve(),
+  hideInAppSwitcher: () => Promise.resolve(),
+  showInAppSwitcher: () => Promise.resolve(),
 };

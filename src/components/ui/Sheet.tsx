@@ -1,10 +1,11 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAppState } from '@/hooks/useAppState';
 import { radii, spacing, TRANSITION_MS } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 
@@ -53,6 +54,9 @@ function SheetPanel({
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, { duration: TRANSITION_MS })), [offset]);
+  useEffect(() => Keyboard.dismiss(), []);
+  // The blur that hides the app in the app switcher of iOS does not cover a modal.
+  const isConcealed = ['inactive', 'background'].includes(useAppState());
 
   return (
     <KeyboardAvoidingView
@@ -65,6 +69,7 @@ function SheetPanel({
         style={[
           styles.panel,
           isFullHeight && styles.fullHeight,
+          isConcealed && styles.concealed,
           { paddingBottom: insets.bottom },
           slideStyle,
         ]}
@@ -103,6 +108,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   fullHeight: { flexGrow: 1 },
+  concealed: { opacity: 0 },
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.sm },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 }));

@@ -1,9 +1,14 @@
-import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import {
+  allowScreenCaptureAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
 
 import { nativeScreenCaptureService } from './screenCapture';
 
 jest.mock('expo-screen-capture', () => ({
   allowScreenCaptureAsync: jest.fn(),
+  enableAppSwitcherProtectionAsync: jest.fn(),
   preventScreenCaptureAsync: jest.fn(),
 }));
 
@@ -17,4 +22,10 @@ it('allows capture through the Expo module', async () => {
   await nativeScreenCaptureService.allowCapture();
 
   expect(allowScreenCaptureAsync).toHaveBeenCalledTimes(1);
+});
+
+it('blurs the app switcher preview at full intensity', async () => {
+  await nativeScreenCaptureService.hideInAppSwitcher();
+
+  expect(enableAppSwitcherProtectionAsync).toHaveBeenCalledWith(1);
 });
