@@ -50,6 +50,8 @@ export const browserFileService: FileService = {
     return relativePaths.filter((relativePath) => !relativePath.includes('/'));
   },
 
+  deleteCachedFile: async (uri) => URL.revokeObjectURL(uri),
+
   async deleteDirectory(path) {
     for (const relativePath of await listRelativePaths(path)) {
       await deleteFile(`${path}/${relativePath}`);

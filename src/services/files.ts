@@ -16,6 +16,8 @@ export interface FileService {
   listFiles: (directoryPath: string) => Promise<string[]>;
   /** Deletes a file, if it exists. */
   deleteFile: (path: string) => Promise<void>;
+  /** Deletes the file at `uri` if it is in the app's cache directory. */
+  deleteCachedFile: (uri: string) => Promise<void>;
   /** Deletes a directory with its contents, if it exists. */
   deleteDirectory: (path: string) => Promise<void>;
   shareFile: (path: string, mimeType: string) => Promise<void>;

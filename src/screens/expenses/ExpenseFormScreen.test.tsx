@@ -85,6 +85,16 @@ describe('the receipt', () => {
     expect(mockResize).toHaveBeenCalledWith({ width: 1500 });
   });
 
+  it('leaves no copy in the cache directory', async () => {
+    const { files } = await openForm();
+
+    await pressButton('Choose a photo');
+
+    await screen.findByDisplayValue('Café Lumen');
+    expect(files.deleteCachedFile).toHaveBeenCalledWith('file:///cache/photo.heic');
+    expect(files.deleteCachedFile).toHaveBeenCalledWith('file:///cache/downscaled.jpg');
+  });
+
   it('can come from the library when the camera is denied', async () => {
     setCameraPermission(false);
     await openForm();

@@ -7,15 +7,15 @@ const JPEG_QUALITY = 0.8;
 
 export type PhotoSource = 'camera' | 'library';
 
-/** Returns the URI of a downscaled JPEG in the cache directory, or null if the worker cancels. */
+/** Returns the URI of the picker's copy in the cache directory, or null if the worker cancels. */
 export async function pickReceiptPhoto(source: PhotoSource): Promise<string | null> {
   const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
   const result = await launchPicker({ mediaTypes: ['images'] });
-  const photo = result.assets?.[0];
-  return photo ? downscalePhoto(photo.uri) : null;
+  return result.assets?.[0]?.uri ?? null;
 }
 
-async function downscalePhoto(uri: string): Promise<string> {
+/** Returns the URI of a JPEG in the cache directory. */
+export async function downscalePhoto(uri: string): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   // The size that the picker reports can be zero, so it is read from the decoded image.
   const original = await context.renderAsync();

@@ -9,7 +9,7 @@ import { useUserId } from '@/store/auth.store';
 import { saveReceiptFile } from '@/store/receiptFiles';
 
 import type { Receipt } from './expenseFormValues';
-import { type PhotoSource, pickReceiptPhoto } from './pickReceiptPhoto';
+import { downscalePhoto, type PhotoSource, pickReceiptPhoto } from './pickReceiptPhoto';
 
 /** Covers the upload and every retry. */
 export const OCR_TIMEOUT_MS = 20_000;
@@ -65,6 +65,16 @@ export function useReceiptCapture({ onChange, onRead }: ReceiptCaptureOptions): 
     }
   }
 
+  async function storePhoto(originalUri: string): Promise<string> {
+    const downscaledUri = await downscalePhoto(originalUri);
+    const path = await saveReceiptFile(files, userId, downscaledUri);
+    // These copies would outlive the expense, and the deletion of the account.
+    await Promise.allSettled(
+      [originalUri, downscaledUri].map((uri) => files.deleteCachedFile(uri)),
+    );
+    return path;
+  }
+
   async function pickPhoto(source: PhotoSource): Promise<void> {
     setPickerError(undefined);
     try {
@@ -74,7 +84,7 @@ export function useReceiptCapture({ onChange, onRead }: ReceiptCaptureOptions): 
       }
       const uri = await pickReceiptPhoto(source);
       if (uri) {
-        const path = await saveReceiptFile(files, userId, uri);
+        const path = await storePhoto(uri);
         onChange({ location: 'phone', path });
         void readPhoto(path);
       }

@@ -43,3 +43,20 @@ it('keeps a copy after its source is deleted', async () => {
 
   expect(await new File(copyUri).text()).toBe('%PDF');
 });
+
+it('deletes a file in the cache directory by its URI', async () => {
+  const file = new File(Paths.cache, 'photo.jpg');
+  file.create();
+
+  await files.deleteCachedFile(file.uri);
+
+  expect(file.exists).toBe(false);
+});
+
+it('does not delete a file outside the cache directory by its URI', async () => {
+  const uri = await files.saveFile(PATH, BYTES, 'application/pdf');
+
+  await files.deleteCachedFile(uri);
+
+  expect(await files.getFileUri(PATH)).toBe(uri);
+});

@@ -36,6 +36,12 @@ export const nativeFileService: FileService = {
     }
   },
 
+  async deleteCachedFile(uri) {
+    if (uri.startsWith(Paths.cache.uri)) {
+      new File(uri).delete();
+    }
+  },
+
   async deleteDirectory(path) {
     const directory = new Directory(Paths.document, path);
     if (directory.exists) {

@@ -22,6 +22,7 @@ export function createFakeFileService(): FileService {
         .map((path) => path.slice(directoryPath.length + 1))
         .filter((name) => !name.includes('/')),
     deleteFile: async (path) => void uriByPath.delete(path),
+    deleteCachedFile: jest.fn().mockResolvedValue(undefined),
     deleteDirectory: async (directoryPath) =>
       listPaths(directoryPath).forEach((path) => uriByPath.delete(path)),
     shareFile: jest.fn().mockResolvedValue(undefined),
