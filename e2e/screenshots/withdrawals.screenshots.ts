@@ -82,6 +82,7 @@ test('withdraw', async ({ page }) => {
   await captureScreen(page, 'withdrawals/amount-currencies');
 
   await page.getByRole('radio', { name: 'AED' }).click();
+  await page.getByRole('button', { name: 'Add a destination in AED' }).waitFor();
   await captureScreen(page, 'withdrawals/amount-other-currency');
 
   await pressButton(page, 'Close');

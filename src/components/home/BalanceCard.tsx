@@ -54,7 +54,7 @@ export function BalanceCard({
         <Typography variant="amountLarge" color="onBrand" numberOfLines={1} adjustsFontSizeToFit>
           {isHidden ? HIDDEN_AMOUNT : dollars}
           {!isHidden && (
-            <Typography variant="amount" color="onBrandSecondary">
+            <Typography variant="amount" color="onBrandSecondary" style={styles.cents}>
               {cents}
             </Typography>
           )}
@@ -75,6 +75,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.featureCard,
     backgroundColor: colors.brand,
   },
+  // On a phone, the line height of nested text applies to the whole line.
+  cents: { lineHeight: undefined },
   toggle: {
     alignSelf: 'flex-start',
     flexDirection: 'row',

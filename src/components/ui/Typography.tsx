@@ -29,6 +29,8 @@ export function Typography({
       style={[
         typography[variant],
         { color: colors[color], textAlign: align, flexShrink: 1 },
+        // With a fixed line height, iOS can find that no size fits, and then draws 4-point text.
+        textProps.adjustsFontSizeToFit && { lineHeight: undefined },
         style,
       ]}
     />

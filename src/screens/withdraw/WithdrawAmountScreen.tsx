@@ -18,6 +18,7 @@ import { RowGroup } from '@/components/ui/Surface';
 import { AmountInput } from '@/components/withdrawals/AmountInput';
 import { DestinationRow } from '@/components/withdrawals/DestinationRow';
 import { DestinationSheet } from '@/components/withdrawals/DestinationSheet';
+import { TRANSITION_MS } from '@/theme/metrics';
 import { formatCents, formatRoundCents, toAmountInput, toDecimalString, USD } from '@/utils/money';
 
 import { validateWithdrawalAmount } from './validateWithdrawalAmount';
@@ -48,6 +49,13 @@ export function WithdrawAmountScreen({
     minimumCents,
     availableCents,
   });
+
+  function showDestinationsInCurrency(currency: string): void {
+    if (currency !== destination.currency) {
+      // iOS does not present a sheet while the currency sheet is being dismissed.
+      setTimeout(() => setDestinationFilter({ currency }), TRANSITION_MS);
+    }
+  }
 
   function showReview(): void {
     if (amountCents !== undefined) {
@@ -100,9 +108,7 @@ export function WithdrawAmountScreen({
         label={t('amount.receiveIn')}
         codes={methods.flatMap((method) => method.currencies)}
         value={destination.currency}
-        onChange={(currency) =>
-          setDestinationFilter(currency === destination.currency ? undefined : { currency })
-        }
+        onChange={showDestinationsInCurrency}
       />
       {destinationFilter && (
         <DestinationSheet

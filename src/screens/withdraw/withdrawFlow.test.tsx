@@ -74,7 +74,7 @@ it('offers to add a destination in a currency that has none', async () => {
 
   await selectOption('Receive in', /JPY/);
 
-  expect(screen.getByRole('button', { name: 'Add a destination in JPY' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Add a destination in JPY' })).toBeVisible();
 });
 
 it('sends the quote token with a step-up token, whatever the phone clock says', async () => {

@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { type ReactNode, useState } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
@@ -17,21 +17,32 @@ function getRange({ minimumDate = EARLIEST_DATE, maximumDate }: DatePickerDialog
   minimumDate: Date;
   maximumDate?: Date;
 } {
+  // The picker throws on an empty range, which a contract that has been shortened can leave.
+  const lastDate = maximumDate && maximumDate < minimumDate ? minimumDate : maximumDate;
   return {
     minimumDate: toLocalDate(minimumDate),
-    maximumDate: maximumDate ? toLocalDate(maximumDate) : undefined,
+    maximumDate: lastDate ? toLocalDate(lastDate) : undefined,
   };
 }
 
-function AndroidDialog(props: DatePickerDialogProps): ReactNode {
-  return (
-    <DateTimePicker
-      {...getRange(props)}
-      value={toLocalDate(props.initialDate)}
-      onValueChange={(_event, date) => props.onSelect(toCalendarDate(date))}
-      onDismiss={props.onCancel}
-    />
+/** Opens the dialog once. The library's component resets the selection on each re-render. */
+function AndroidDialog(props: DatePickerDialogProps): null {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...getRange(props),
+      value: toLocalDate(props.initialDate),
+      onValueChange: (_event, date) => props.onSelect(toCalendarDate(date)),
+      onDismiss: props.onCancel,
+      onError: props.onCancel,
+    }),
   );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+
+  return null;
 }
 
 function IosDialog(props: DatePickerDialogProps): ReactNode {
