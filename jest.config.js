@@ -12,6 +12,13 @@ const ES_MODULE_PACKAGES = [
   'until-async',
 ];
 
+// Transforming a file that Babel is loading would be a circular dependency.
+const BABEL_PATHS = [
+  '/babel.config.js',
+  '/@react-native/(babel-|codegen)',
+  '/react-native-worklets/plugin/',
+];
+
 function createProject(platform, testMatch) {
   return {
     displayName: platform,
@@ -26,7 +33,10 @@ function createProject(platform, testMatch) {
     setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
     testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
     transform: { '\\.mjs$': 'babel-jest' },
-    transformIgnorePatterns: [`node_modules/(?!.*(${ES_MODULE_PACKAGES.join('|')}))`],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(.*/node_modules/)?(${ES_MODULE_PACKAGES.join('|')}))`,
+      ...BABEL_PATHS,
+    ],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^react-native-gesture-handler/ReanimatedSwipeable$':
