@@ -113,8 +113,6 @@ describe('delivery', () => {
 });
 
 describe('an item with an unknown outcome', () => {
-  afterEach(() => jest.useRealTimers());
-
   it('is sent with the same key after a restart', async () => {
     await renderAfterOutage();
     unmountApp();
@@ -127,11 +125,16 @@ describe('an item with an unknown outcome', () => {
   });
 
   it('is sent again after the retry interval', async () => {
-    jest.useFakeTimers({ advanceTimers: true });
+    const intervals = jest.spyOn(globalThis, 'setInterval').mock.calls;
     await renderAfterOutage();
     const requests = mockAcceptance();
+    const [onInterval] = intervals.find(([, delay]) => delay === OUTBOX_RETRY_INTERVAL_MS)!;
 
-    await act(() => jest.advanceTimersByTimeAsync(OUTBOX_RETRY_INTERVAL_MS));
+    // A tick does nothing until the failed delivery has ended, so it is repeated.
+    await waitFor(() => {
+      onInterval();
+      expect(requests).not.toEqual([]);
+    });
 
     await waitUntilOutboxIsEmpty();
     expect(requests).toHaveLength(1);

@@ -27,8 +27,6 @@ async function swipeToPhysicalCard() {
 }
 
 describe('reveal', () => {
-  afterEach(() => jest.useRealTimers());
-
   async function renderRevealedCard() {
     mockEndpoint('post', '/cards/virtual-1/reveal', DETAILS);
     const services = await renderCards();
@@ -75,10 +73,11 @@ describe('reveal', () => {
   });
 
   it('hides the details after the timeout', async () => {
-    jest.useFakeTimers({ advanceTimers: true });
+    const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
     await renderRevealedCard();
+    const timer = setTimeoutSpy.mock.calls.find(([, delay]) => delay === REVEAL_TIMEOUT_MS);
 
-    await act(() => jest.advanceTimersByTimeAsync(REVEAL_TIMEOUT_MS));
+    act(() => timer?.[0]());
 
     expect(screen.queryByText(FORMATTED_NUMBER)).toBeNull();
   });
