@@ -16,6 +16,7 @@ from fernpay.insurance.services.billing import charge_premium, check_expected_pr
 from fernpay.insurance.services.renewals import settle_policy
 from fernpay.ledger.accounts import get_wallet
 from fernpay.users.models import User
+from fernpay.users.services import lock_user
 
 
 @dataclass(frozen=True)
@@ -63,7 +64,7 @@ def buy_policy(
 ) -> Policy:
     """Debit the full premium and start cover today for `user` and the unsaved `dependents`."""
     # No policy row exists to lock yet, so the user's row serializes concurrent purchases.
-    User.objects.select_for_update(no_key=True).get(id=user.id)
+    lock_user(user)
     _check_not_covered(user)
     quote = quote_policy(user=user, plan=plan, dependents=dependents)
     check_expected_price(amount_cents=quote.total_cents, expected_cents=expected_total_cents)
