@@ -8,6 +8,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { CardKind } from '@/api/generated';
 import { Touchable } from '@/components/ui/Touchable';
@@ -28,6 +29,7 @@ interface CardCarouselProps {
 export function CardCarousel({ selectedKind, onSelect, renderTile }: CardCarouselProps): ReactNode {
   const { t } = useTranslation('cards');
   const isFocused = useIsFocused();
+  const isMotionReduced = useReducedMotion();
   const scrollView = useRef<ScrollView>(null);
   const windowWidth = useWindowDimensions().width;
   const width = windowWidth - spacing.lg - sizes.touchTarget;
@@ -74,7 +76,7 @@ export function CardCarousel({ selectedKind, onSelect, renderTile }: CardCarouse
           {kind !== selectedKind && (
             <Touchable
               aria-label={t(`carousel.${kind}`)}
-              onPress={() => scrollToKind(kind, { animated: true })}
+              onPress={() => scrollToKind(kind, { animated: !isMotionReduced })}
               style={StyleSheet.absoluteFill}
             />
           )}

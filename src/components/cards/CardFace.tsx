@@ -1,9 +1,9 @@
 import { Ionicons } from '@react-native-vector-icons/ionicons';
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 
 import type { Card, CardDetails } from '@/api/generated';
 import { FernMark, FernWatermark } from '@/components/ui/FernMark';
@@ -35,7 +35,7 @@ export function CardFace({ card, details }: CardFaceProps): ReactNode {
   const maskedLabel = t(card.last4 ? 'face.endingIn' : 'face.numberHidden', { last4: card.last4 });
 
   return (
-    <View style={styles.face}>
+    <FlippingFace isRevealed={details !== undefined}>
       <CardBackground card={card} />
       {icon ? (
         <Ionicons aria-hidden name={icon} size={190} color={colors.text} style={styles.watermark} />
@@ -91,8 +91,22 @@ export function CardFace({ card, details }: CardFaceProps): ReactNode {
           </Typography>
         </Row>
       </Stack>
-    </View>
+    </FlippingFace>
   );
+}
+
+/** Turns the card into view when `isRevealed` changes. The details themselves change at once. */
+function FlippingFace({
+  isRevealed,
+  children,
+}: PropsWithChildren<{ isRevealed: boolean }>): ReactNode {
+  const targetDegrees = isRevealed ? 90 : 0;
+  const degrees = useDerivedValue(() => withTiming(targetDegrees, { duration: TRANSITION_MS }));
+  const flipStyle = useAnimatedStyle(() => ({
+    transform: [{ perspective: 1000 }, { rotateY: `${degrees.get() - targetDegrees}deg` }],
+  }));
+
+  return <Animated.View style={[styles.face, flipStyle]}>{children}</Animated.View>;
 }
 
 /** The card's gradient, under a frozen one that fades in and out. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Linking, StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 
 import { ActionTile } from '@/components/ui/ActionTile';
 import { LinkButton } from '@/components/ui/LinkButton';
@@ -11,10 +11,12 @@ import { Typography } from '@/components/ui/Typography';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Receipt } from '@/screens/expenses/expenseFormValues';
 import type { ReceiptCapture } from '@/screens/expenses/useReceiptCapture';
-import { radii, spacing } from '@/theme/metrics';
-import { createThemedStyles, useColors } from '@/theme/useColors';
+import { spacing } from '@/theme/metrics';
 
 import { ReceiptPreview } from './ReceiptPreview';
+import { ScanOverlay } from './ScanOverlay';
+
+const THUMBNAIL_SIZE = { width: 72, height: 92 };
 
 interface ReceiptPickerProps {
   receipt: Receipt | null;
@@ -23,7 +25,6 @@ interface ReceiptPickerProps {
 
 export function ReceiptPicker({ receipt, capture }: ReceiptPickerProps): ReactNode {
   const { t } = useTranslation('expenses');
-  const styles = useStyles();
   const { pickerError, pickPhoto } = capture;
   return (
     <Stack gap="sm">
@@ -64,8 +65,6 @@ function AttachedReceipt({
   capture,
 }: ReceiptPickerProps & { receipt: Receipt }): ReactNode {
   const { t } = useTranslation('expenses');
-  const styles = useStyles();
-  const colors = useColors();
   const isReading = capture.ocrStatus === 'reading';
   const title = t(isReading ? 'receipt.reading' : 'receipt.attached');
   const caption = t(`receipt.captions.${capture.ocrStatus}`);
@@ -75,12 +74,8 @@ function AttachedReceipt({
     <Surface style={styles.card}>
       <Row>
         <View>
-          <ReceiptPreview receipt={receipt} style={styles.thumbnail} />
-          {isReading && (
-            <View style={styles.spinner}>
-              <ActivityIndicator aria-label={title} color={colors.onBrand} />
-            </View>
-          )}
+          <ReceiptPreview receipt={receipt} style={THUMBNAIL_SIZE} />
+          {isReading && <ScanOverlay label={title} height={THUMBNAIL_SIZE.height} />}
         </View>
         <Stack fill gap="none">
           <Typography variant="bodyStrong">{title}</Typography>
@@ -106,14 +101,7 @@ function AttachedReceipt({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   card: { padding: spacing.md },
-  thumbnail: { width: 72, height: 92 },
   links: { rowGap: 0, marginBottom: -spacing.sm },
-  spinner: {
-    ...StyleSheet.absoluteFill,
-    justifyContent: 'center',
-    borderRadius: radii.input,
-    backgroundColor: colors.scrim,
-  },
-}));
+});
