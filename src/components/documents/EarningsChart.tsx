@@ -1,9 +1,9 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { Row } from '@/components/ui/Stack';
-import { Touchable } from '@/components/ui/Touchable';
+import { Row, Stack } from '@/components/ui/Stack';
 import { Typography } from '@/components/ui/Typography';
 import { spacing, TRANSITION_MS } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
@@ -14,6 +14,7 @@ import type { ChartBar } from './earningsMonths';
 
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 104;
+const DRAG_THRESHOLD = 8;
 
 interface EarningsChartProps {
   bars: readonly ChartBar[];
@@ -21,38 +22,68 @@ interface EarningsChartProps {
   onSelect: (month: string) => void;
 }
 
+/** One slider that is tapped or dragged, since twelve bars cannot each be 44 points wide. */
 export function EarningsChart({ bars, selectedMonth, onSelect }: EarningsChartProps): ReactNode {
   const { t } = useTranslation('documents');
-  const styles = useStyles();
+  const [width, setWidth] = useState(1);
   const maxCents = Math.max(1, ...bars.map(({ paidCents }) => paidCents));
+  const selectedIndex = bars.findIndex(({ month }) => month === selectedMonth);
+
+  function selectBar(index: number): void {
+    const bar = bars[index];
+    if (bar) {
+      onSelect(bar.month);
+    }
+  }
+
+  function selectTouchedBar({ x }: { x: number }): void {
+    selectBar(Math.floor((x / width) * bars.length));
+  }
+
+  const gesture = Gesture.Race(
+    Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(selectTouchedBar),
+    Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .onUpdate(selectTouchedBar),
+  );
+
   return (
-    <Row gap="none" align="stretch">
-      {bars.map(({ month, paidCents }) => {
-        const isSelected = month === selectedMonth;
-        return (
-          <Touchable
-            key={month}
-            aria-label={t('earnings.paidInMonth', {
-              month: formatMonth(month),
-              amount: formatCents(paidCents),
-            })}
-            accessibilityState={{ selected: isSelected }}
-            onPress={() => onSelect(month)}
-            style={styles.column}
-          >
-            <Bar fraction={paidCents / maxCents} isSelected={isSelected} />
-            <Typography
-              variant={isSelected ? 'chip' : 'label'}
-              color={isSelected ? 'text' : 'textSecondary'}
-              maxFontSizeMultiplier={1.3}
-              numberOfLines={1}
-            >
-              {formatDateParts(month, { month: 'narrow' })}
-            </Typography>
-          </Touchable>
-        );
-      })}
-    </Row>
+    <GestureDetector gesture={gesture}>
+      <Row
+        accessible
+        role="slider"
+        aria-label={t('earnings.chart')}
+        aria-valuetext={t('earnings.paidInMonth', {
+          month: formatMonth(selectedMonth),
+          amount: formatCents(bars[selectedIndex]?.paidCents ?? 0),
+        })}
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          selectBar(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
+        }
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        gap="none"
+        align="stretch"
+      >
+        {bars.map(({ month, paidCents }) => {
+          const isSelected = month === selectedMonth;
+          return (
+            <Stack key={month} fill gap="xs" align="center">
+              <Bar fraction={paidCents / maxCents} isSelected={isSelected} />
+              <Typography
+                variant={isSelected ? 'chip' : 'label'}
+                color={isSelected ? 'text' : 'textSecondary'}
+                maxFontSizeMultiplier={1.3}
+                numberOfLines={1}
+              >
+                {formatDateParts(month, { month: 'narrow' })}
+              </Typography>
+            </Stack>
+          );
+        })}
+      </Row>
+    </GestureDetector>
   );
 }
 
@@ -71,8 +102,6 @@ function Bar({ fraction, isSelected }: { fraction: number; isSelected: boolean }
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // Twelve columns cannot each be 44 points wide. The month switcher has the full-size targets.
-  column: { flex: 1, minWidth: 0, alignItems: 'center', gap: spacing.xs },
   bar: { width: '68%', borderRadius: spacing.xs, backgroundColor: colors.progressFill },
   unselected: { opacity: 0.28 },
 }));
