@@ -16,7 +16,7 @@ from fernpay.withdrawals.services.settlement import (
 )
 from fernpay.withdrawals.services.withdrawals import create_withdrawal
 
-BANK, OLD_BANK, WISE, PAYPAL, WALLET = "GTBank", "Old savings", "Wise", "PayPal", "USDC wallet"
+BANK, OLD_BANK, WISE, PAYPAL, WALLET = "GTBank", "Old savings", "Wise", "PayPal", "My wallet"
 BANK_DOLLARS_BY_MONTH = [2400, 2500, 2400, 2650, 2400, 2500, 2300, 2600, 2400, 2500, 2750, 2400]
 WISE_DOLLARS_BY_MONTH = [800, 700, 750, 600, 850, 700, 900, 600, 800, 650, 500, 750]
 HOME_ADDRESS = {

@@ -44,11 +44,6 @@ export function TimeOffSummary({ timeOff }: { timeOff: TimeOff }): ReactNode {
           message={reviewerNote}
         />
       ) : null}
-      <RowGroup>
-        <DetailRow label={t('firstDay')} value={formatDateParts(timeOff.startDate, DATE_FORMAT)} />
-        <DetailRow label={t('lastDay')} value={formatDateParts(timeOff.endDate, DATE_FORMAT)} />
-        {note ? <DetailRow label={t('detail.note')} value={note} /> : null}
-      </RowGroup>
       <Timeline
         entries={[
           {
@@ -63,6 +58,11 @@ export function TimeOffSummary({ timeOff }: { timeOff: TimeOff }): ReactNode {
           },
         ]}
       />
+      <RowGroup>
+        <DetailRow label={t('firstDay')} value={formatDateParts(timeOff.startDate, DATE_FORMAT)} />
+        <DetailRow label={t('lastDay')} value={formatDateParts(timeOff.endDate, DATE_FORMAT)} />
+        {note ? <DetailRow label={t('detail.note')} value={note} /> : null}
+      </RowGroup>
     </>
   );
 }

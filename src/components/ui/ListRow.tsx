@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Tone } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/metrics';
 
@@ -35,29 +36,31 @@ export function ListRow({
   onPress,
   children,
 }: ListRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  const decoration = icon ? <IconCircle name={icon} tone={iconTone} /> : leading;
   const content = (
     <Row style={styles.row}>
-      {icon ? <IconCircle name={icon} tone={iconTone} /> : leading}
-      <Stack fill gap="none">
-        <Typography variant="bodyStrong" numberOfLines={getMaxLineCount(title)}>
-          {title}
-        </Typography>
-        {subtitle ? (
-          <Typography
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={getMaxLineCount(subtitle)}
-          >
-            {subtitle}
+      {!isLargeText && decoration}
+      <Row fill wrap style={styles.columns}>
+        <Stack fill gap="none" style={isLargeText ? styles.largeText : styles.text}>
+          <Typography variant="bodyStrong" numberOfLines={getMaxLineCount(title)}>
+            {title}
           </Typography>
-        ) : null}
-        {children}
-      </Stack>
-      {trailing ? (
-        <Stack gap="none" align="flex-end" style={styles.trailing}>
-          {trailing}
+          {subtitle ? (
+            <Typography
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={getMaxLineCount(subtitle)}
+            >
+              {subtitle}
+            </Typography>
+          ) : null}
+          {children}
         </Stack>
-      ) : null}
+        {trailing ? (
+          <View style={isLargeText ? styles.largeTrailing : styles.trailing}>{trailing}</View>
+        ) : null}
+      </Row>
       {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </Row>
   );
@@ -71,5 +74,16 @@ function getMaxLineCount(text: string): number {
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.row, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  trailing: { maxWidth: '50%' },
+  columns: { rowGap: spacing.xs },
+  // A trailing element that would leave the text less than this width moves below it.
+  text: { minWidth: '45%' },
+  largeText: { minWidth: '70%' },
+  trailing: { maxWidth: '100%', alignItems: 'flex-end', marginLeft: 'auto' },
+  largeTrailing: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
 });

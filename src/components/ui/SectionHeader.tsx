@@ -14,8 +14,8 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, action }: SectionHeaderProps): ReactNode {
   return (
-    <Row justify="space-between" style={styles.header}>
-      <Typography role="heading" variant="heading">
+    <Row style={styles.header}>
+      <Typography role="heading" variant="heading" style={styles.title}>
         {title}
       </Typography>
       {action && <LinkButton {...action} />}
@@ -26,4 +26,5 @@ export function SectionHeader({ title, action }: SectionHeaderProps): ReactNode 
 const styles = StyleSheet.create({
   // The negative margins offset the gap of the parent, since the row is taller than its text.
   header: { minHeight: sizes.touchTarget, marginTop: -spacing.xs, marginBottom: -spacing.md },
+  title: { flex: 1, paddingVertical: spacing.sm },
 });

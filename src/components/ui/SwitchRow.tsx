@@ -21,7 +21,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
         value={value}
         disabled={isDisabled}
         thumbColor={colors.onBrand}
-        trackColor={{ true: colors.progressFill, false: colors.textSecondary }}
+        trackColor={{ true: colors.progressFill, false: colors.switchTrack }}
       />
     </View>
   );
