@@ -38,6 +38,11 @@ test('cards', async ({ page }) => {
   await pressButton(page, 'Save limit');
   await captureScreen(page, 'cards/limit-invalid');
   await pressButton(page, 'Close');
+  await pressButton(page, /Report lost or stolen/);
+  await captureScreen(page, 'cards/replace-virtual');
+  await pressButton(page, 'Keep this card');
+
+  await page.reload();
   await showPhysicalCard(page);
   await getButton(page, /Greenmart/)
     .first()
@@ -110,4 +115,8 @@ test('card order', async ({ page, openConsole }) => {
     .first()
     .waitFor();
   await captureScreen(page, 'cards/activation-refused');
+
+  await submitActivation(page, last4, '4071');
+  await getText(page, 'Your card is ready').waitFor();
+  await captureScreen(page, 'cards/activated');
 });

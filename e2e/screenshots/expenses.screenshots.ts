@@ -31,7 +31,9 @@ test('expense list and detail', async ({ page }) => {
 
   await page.goto('/expenses');
   await pressButton(page, /Draftboard/);
-  await captureScreen(page, 'expenses/detail-approved');
+  await page.waitForURL('/expenses/*');
+  const path = new URL(page.url()).pathname;
+  await captureQueryStates(page, 'expenses/detail-approved', { link: path, apiPath: path });
 });
 
 test('expense form', async ({ page }) => {

@@ -7,7 +7,7 @@ import {
   signInAsSeededWorker,
 } from '../support/app';
 import { OPERATOR_EMAIL, test } from '../support/fixtures';
-import { buyPolicy, CHILD_BIRTH_DATE, chooseHealthPlus, fillDependent } from '../support/insurance';
+import { buyPolicy, CHILD_BIRTH_DATE, fillDependent } from '../support/insurance';
 import {
   captureConsolePage,
   captureQueryStates,
@@ -17,8 +17,12 @@ import {
 
 test('insurance purchase', async ({ page }) => {
   await signInAsNewWorker(page, { balanceCents: 12_000 });
-  await chooseHealthPlus(page);
-  await captureScreen(page, 'insurance/plans');
+  await captureQueryStates(page, 'insurance/plans', {
+    link: '/insurance',
+    apiPath: '/insurance/plans',
+  });
+  await page.getByRole('radio', { name: 'Health Plus' }).click();
+  await captureScreen(page, 'insurance/plan-selected');
   await pressButton(page, 'Continue with Health Plus');
   await fillDependent(page, LONG_NAME, CHILD_BIRTH_DATE);
   await captureScreen(page, 'insurance/dependent-form');
@@ -46,6 +50,17 @@ test('policy', async ({ page }) => {
     link: '/insurance',
     apiPath: '/insurance/policies',
   });
+  await getButton(page, /^Remove /)
+    .first()
+    .click();
+  await captureScreen(page, 'insurance/remove-dependent');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Add a dependent');
+  await pressButton(page, /and add$/);
+  await captureScreen(page, 'insurance/dependent-invalid');
+  await pressButton(page, 'Close');
+
   await pressButton(page, 'Cancel policy');
   await captureScreen(page, 'insurance/cancel');
 });

@@ -46,4 +46,8 @@ test('devices', async ({ page }) => {
 
   await pressButton(page, 'Sign out Pixel 10');
   await captureScreen(page, 'settings/devices-sign-out');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Sign out all other devices');
+  await captureScreen(page, 'settings/devices-sign-out-all');
 });

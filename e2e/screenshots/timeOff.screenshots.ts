@@ -22,7 +22,12 @@ test('time off list and detail', async ({ page }) => {
   await captureScreen(page, 'timeOff/detail-rejected');
   await pressButton(page, 'Back');
   await pressButton(page, /Pending/);
-  await captureScreen(page, 'timeOff/detail-pending');
+  await page.waitForURL('/time-off/*');
+  const link = new URL(page.url()).pathname;
+  await captureQueryStates(page, 'timeOff/detail-pending', {
+    link,
+    apiPath: link.replace('time-off', 'timeoff'),
+  });
   await pressButton(page, 'Cancel request');
   await captureScreen(page, 'timeOff/cancel');
 });

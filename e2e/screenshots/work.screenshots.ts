@@ -16,8 +16,7 @@ import { captureQueryStates, captureScreen } from '../support/screenshots';
 test('work tab, contracts and pay details', async ({ page }) => {
   await signInAsSeededWorker(page);
   await captureQueryStates(page, 'work/tab', { link: '/work', apiPath: '/contracts' });
-  await pressButton(page, /^Contracts/);
-  await captureScreen(page, 'work/contracts');
+  await captureQueryStates(page, 'work/contracts', { link: '/contracts', apiPath: '/contracts' });
   for (const { id, status } of await callApi(page, 'GET', '/contracts')) {
     await page.goto(`/contracts/${id}`);
     await getText(page, 'Terms').waitFor();

@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { SERVER_URL } from './addresses';
 import { getButton, getText } from './app';
+import { expectAccessibleControls } from './controls';
+import { emulateFontScale } from './fontScale';
 
 export const LONG_NAME = 'Oluwadamilaremilekunayo Nguyễn-Featherstonehaugh';
 
@@ -11,6 +13,7 @@ const PHONE_VIEWPORTS = [
   { width: 390, height: 844 },
 ];
 const LAYOUT_FRAME_COUNT = 6;
+const LARGE_FONT_SCALE = 2;
 
 /** Counts frames and not time, so that a busy machine waits longer. */
 async function waitForLayout(page: Page) {
@@ -36,12 +39,26 @@ async function captureThemes(page: Page, fileStem: string, fullPage = false) {
   }
 }
 
-/** Captures the current state of the app in both themes and sizes. `name` is "feature/state". */
+async function captureLargeText(page: Page, name: string) {
+  await emulateFontScale(page, LARGE_FONT_SCALE);
+  await waitForLayout(page);
+  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-large-text.png` });
+  await emulateFontScale(page, 1);
+}
+
+/**
+ * Captures the current state of the app in both themes and sizes and with text at 200%, and checks
+ * its controls. `name` is "feature/state".
+ */
 export async function captureScreen(page: Page, name: string) {
   for (const viewport of PHONE_VIEWPORTS) {
     await page.setViewportSize(viewport);
+    // In react-native-web, a component that is still rendering misses a change of colour scheme.
+    await waitForLayout(page);
     await captureThemes(page, `${name}-${viewport.width}`);
+    await expectAccessibleControls(page, `${name}-${viewport.width}`);
   }
+  await captureLargeText(page, name);
 }
 
 export function captureConsolePage(page: Page, name: string) {
