@@ -1,7 +1,7 @@
 // django-unfold reads the system's colour scheme only when a page loads.
 matchMedia('(prefers-color-scheme: dark)').addEventListener('change', (event) => {
   const root = document.documentElement;
-  if (window.Alpine.$data(root).adminTheme === 'auto') {
+  if (window.Alpine?.$data(root).adminTheme === 'auto') {
     root.classList.toggle('dark', event.matches);
   }
 });
