@@ -61,8 +61,9 @@ export async function captureScreen(page: Page, name: string) {
   await captureLargeText(page, name);
 }
 
-export function captureConsolePage(page: Page, name: string) {
-  return captureThemes(page, name, true);
+export async function captureConsolePage(page: Page, name: string) {
+  await page.waitForLoadState();
+  await captureThemes(page, name, true);
 }
 
 /** Captures the loading, error, content and offline states of the screen at `link`. */
