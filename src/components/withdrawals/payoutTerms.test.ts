@@ -20,3 +20,9 @@ it.each([
 it('marks nothing when there is no alternative', () => {
   expect(findAdvantages(wise, [wise], 10_000)).toEqual([]);
 });
+
+it('does not mark a speed that most methods share', () => {
+  const paypal = buildPayoutMethod({ type: 'paypal', feeBasisPoints: 200, businessDays: 1 });
+
+  expect(findAdvantages(paypal, [bank, wise, paypal], 10_000)).toEqual([]);
+});

@@ -35,7 +35,7 @@ export function describeTerms({ fixedFeeCents, feeBasisPoints, expectedOn }: Pay
   });
 }
 
-/** Returns the ways in which `method` is the best of `methods`. A tie among all counts for none. */
+/** Returns the ways in which `method` is the best of `methods`. A tie among most counts for none. */
 export function findAdvantages(
   method: PayoutMethod,
   methods: PayoutMethod[],
@@ -49,6 +49,7 @@ export function findAdvantages(
   return (['cheapest', 'fastest'] as const).filter((advantage) => {
     const value = measures[advantage](method);
     const values = methods.map(measures[advantage]);
-    return value === Math.min(...values) && value < Math.max(...values);
+    const tieCount = values.filter((otherValue) => otherValue === value).length;
+    return value === Math.min(...values) && tieCount <= values.length / 2;
   });
 }
