@@ -20,7 +20,7 @@ export function MonthlySpend({ card }: { card: Card }): ReactNode {
   return (
     <Surface gap="sm">
       <Stack gap="none">
-        <Row justify="space-between">
+        <Row wrap gap="xs" justify="space-between">
           <Typography variant="caption" color="textSecondary">
             {t('spend.title', { month: formatDateParts(monthEnd, { month: 'long' }) })}
           </Typography>

@@ -12,6 +12,7 @@ import { SelectField } from '@/components/ui/SelectField';
 import { Row, Stack } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import type { FieldBinding, Form } from '@/hooks/useForm';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import {
   estimateUsdCents,
@@ -35,6 +36,7 @@ interface ExpenseFieldsProps {
 export function ExpenseFields({ form, decimalAmount }: ExpenseFieldsProps): ReactNode {
   const { t } = useTranslation('expenses');
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const { data: fxRates } = useFxRates();
   const usdCents = estimateUsdCents(decimalAmount, form.values.currency, fxRates);
   const estimateKey = isOnline ? 'form.estimate' : 'form.offlineEstimate';
@@ -63,8 +65,8 @@ export function ExpenseFields({ form, decimalAmount }: ExpenseFieldsProps): Reac
         autoCorrect={false}
         maxLength={MAX_MERCHANT_LENGTH}
       />
-      <Row gap="sm" align="flex-start">
-        <Stack style={styles.amount}>
+      <Row wrap={isLargeText} gap="sm" align="flex-start">
+        <Stack style={isLargeText ? styles.fullWidth : styles.amount}>
           <TextField
             {...bindReceiptField('amount')}
             inputMode="decimal"
@@ -103,4 +105,4 @@ function ReviewNotice({ highlightedFields, ocrConfidence }: ExpenseFormValues): 
   return <Notice tone="warning" message={message} />;
 }
 
-const styles = StyleSheet.create({ amount: { flex: 1.6 } });
+const styles = StyleSheet.create({ amount: { flex: 1.6 }, fullWidth: { width: '100%' } });

@@ -7,6 +7,7 @@ import { Row, Stack } from '@/components/ui/Stack';
 import { Surface } from '@/components/ui/Surface';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { formatRoundCents } from '@/utils/money';
@@ -22,6 +23,7 @@ interface PlanCardProps {
 export function PlanCard({ plan, isSelected, onSelect }: PlanCardProps): ReactNode {
   const { t } = useTranslation('insurance');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { name, tier, premiumCents, dependentPremiumCents } = plan;
   return (
     <Touchable role="radio" aria-checked={isSelected} onPress={onSelect}>
@@ -34,8 +36,8 @@ export function PlanCard({ plan, isSelected, onSelect }: PlanCardProps): ReactNo
           />
         </Stack>
         <Stack fill>
-          <Row gap="sm">
-            <Stack fill gap="none">
+          <Row wrap={isLargeText} gap="sm">
+            <Stack fill gap="none" style={isLargeText && styles.fullWidth}>
               <Typography variant="name">
                 {name.includes(tier) ? name : `${name} · ${tier}`}
               </Typography>
@@ -61,5 +63,6 @@ const useStyles = createThemedStyles((colors) => ({
   card: { flexDirection: 'row' },
   // The padding offsets the wider border, so that selecting a plan moves nothing.
   selected: { borderWidth: 2, borderColor: colors.progressFill, padding: spacing.lg - 1 },
+  fullWidth: { minWidth: '100%' },
   marker: { paddingTop: spacing.sm },
 }));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePushPermission, useRequestPushPermission } from '@/api/push.api';
 import { Button } from '@/components/ui/Button';
+import { Columns } from '@/components/ui/Columns';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Row, Stack } from '@/components/ui/Stack';
 import { Surface } from '@/components/ui/Surface';
@@ -35,14 +36,10 @@ export function PushPrompt(): ReactNode {
           </Typography>
         </Stack>
       </Row>
-      <Row gap="sm">
-        <Stack fill>
-          <Button variant="secondary" label={t('dismiss')} onPress={dismissPushPrompt} />
-        </Stack>
-        <Stack fill>
-          <Button label={t('accept')} onPress={acceptPrompt} />
-        </Stack>
-      </Row>
+      <Columns>
+        <Button variant="secondary" label={t('dismiss')} onPress={dismissPushPrompt} />
+        <Button label={t('accept')} onPress={acceptPrompt} />
+      </Columns>
     </Surface>
   );
 }

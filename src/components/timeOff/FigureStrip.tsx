@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 
+import { Columns } from '@/components/ui/Columns';
 import { Figure, type FigureProps } from '@/components/ui/Figure';
-import { Row } from '@/components/ui/Stack';
 import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 
 export function FigureStrip({ figures }: { figures: readonly FigureProps[] }): ReactNode {
   const styles = useStyles();
   return (
-    <Row gap="sm" align="stretch" style={styles.strip}>
+    <Columns style={styles.strip}>
       {figures.map((figure) => (
-        <Figure key={figure.label} {...figure} fill variant="bodyStrong" align="center" />
+        <Figure key={figure.label} {...figure} variant="bodyStrong" align="center" />
       ))}
-    </Row>
+    </Columns>
   );
 }
 

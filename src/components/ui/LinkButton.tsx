@@ -11,7 +11,7 @@ interface LinkButtonProps {
 
 export function LinkButton({ label, onPress, color = 'link' }: LinkButtonProps): ReactNode {
   return (
-    <Touchable onPress={() => onPress()}>
+    <Touchable onPress={() => onPress()} style={{ maxWidth: '100%' }}>
       <Typography variant="bodyStrong" color={color} align="center">
         {label}
       </Typography>

@@ -41,7 +41,7 @@ export function Notice({ message, title, tone = 'neutral', icon }: NoticeProps):
       style={[styles.notice, { backgroundColor, borderColor }]}
     >
       <Icon name={icon ?? DEFAULT_ICONS[tone]} color={tone} />
-      <Typography variant="caption" color={tone}>
+      <Typography variant="caption" color={tone} style={styles.message}>
         {title ? <Typography variant="captionStrong" color={tone}>{`${title} `}</Typography> : null}
         {message}
       </Typography>
@@ -51,4 +51,5 @@ export function Notice({ message, title, tone = 'neutral', icon }: NoticeProps):
 
 const styles = StyleSheet.create({
   notice: { padding: spacing.md, borderWidth: 1, borderRadius: radii.button },
+  message: { flex: 1, minWidth: 0 },
 });

@@ -84,8 +84,9 @@ export function SectionedList<Item extends { id: string }>({
       getItemType={(entry) => entry.type}
       ListHeaderComponent={
         <Stack style={styles.header}>
+          {query.data !== undefined && <QueryStatus query={query} />}
           {header}
-          <QueryStatus query={query} />
+          {query.data === undefined && <QueryStatus query={query} />}
           {query.data !== undefined && entries.length === 0 && emptyState}
         </Stack>
       }

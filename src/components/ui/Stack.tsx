@@ -20,7 +20,12 @@ export function Stack({
   style,
   ...viewProps
 }: StackProps): ReactNode {
-  const layout = { gap: spacing[gap], alignItems: align, justifyContent: justify };
+  const layout = {
+    rowGap: spacing[gap],
+    columnGap: spacing[gap],
+    alignItems: align,
+    justifyContent: justify,
+  };
   return <View {...viewProps} style={[layout, fill && { flex: 1 }, style]} />;
 }
 

@@ -29,8 +29,8 @@ export function SummaryTile({
   onPress,
 }: SummaryTileProps): ReactNode {
   return (
-    <Touchable onPress={() => onPress()} style={styles.tile}>
-      <Surface style={styles.surface}>
+    <Touchable onPress={() => onPress()} style={styles.fill}>
+      <Surface style={styles.fill}>
         <IconCircle name={icon} tone={tone} />
         <Stack gap="none">
           <Typography variant="caption" color="textSecondary">
@@ -46,7 +46,4 @@ export function SummaryTile({
   );
 }
 
-const styles = StyleSheet.create({
-  tile: { flex: 1 },
-  surface: { flexGrow: 1 },
-});
+const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

@@ -8,13 +8,13 @@ import { DisableRuleButton } from '@/components/autoWithdrawal/DisableRuleButton
 import { RuleSummary } from '@/components/autoWithdrawal/RuleSummary';
 import { RunRow } from '@/components/autoWithdrawal/RunRow';
 import { Button } from '@/components/ui/Button';
+import { Columns } from '@/components/ui/Columns';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryStatus } from '@/components/ui/QueryContent';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SectionedList } from '@/components/ui/SectionedList';
 import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
-import { Row, Stack } from '@/components/ui/Stack';
 
 export function AutoWithdrawScreen(): ReactNode {
   const { t } = useTranslation('autoWithdrawal');
@@ -43,14 +43,10 @@ export function AutoWithdrawScreen(): ReactNode {
   const { data } = autoWithdrawal;
   const openForm = (): void => navigation.navigate('AutoWithdrawForm', { autoWithdrawal: data });
   const footer = data.rule ? (
-    <Row gap="sm" align="stretch">
-      <Stack fill>
-        <DisableRuleButton />
-      </Stack>
-      <Stack fill>
-        <Button label={t('rule.change')} onPress={openForm} />
-      </Stack>
-    </Row>
+    <Columns>
+      <DisableRuleButton />
+      <Button label={t('rule.change')} onPress={openForm} />
+    </Columns>
   ) : (
     <Button label={t('intro.start')} onPress={openForm} />
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -32,6 +33,7 @@ const SKELETON = (
 
 export function CardsScreen(): ReactNode {
   const { t } = useTranslation('cards');
+  const navigation = useNavigation();
   const cards = useCards();
   const virtualCard = findCard(cards, 'virtual');
   if (virtualCard) {
@@ -41,7 +43,12 @@ export function CardsScreen(): ReactNode {
     <ScrollScreen header={<TabHeader title={t('title')} />} queries={[cards]}>
       <QueryContent query={cards} skeleton={SKELETON}>
         {() => (
-          <EmptyState icon="card-outline" title={t('empty.title')} message={t('empty.message')} />
+          <EmptyState
+            icon="card-outline"
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={{ label: t('empty.action'), onPress: () => navigation.navigate('Contracts') }}
+          />
         )}
       </QueryContent>
     </ScrollScreen>

@@ -7,6 +7,7 @@ import { useShareDownload } from '@/api/downloads.api';
 import type { GetStatementParams, Statement } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { Columns } from '@/components/ui/Columns';
 import { DateField } from '@/components/ui/DateField';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
@@ -15,7 +16,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
-import { Row, Stack } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { RowGroup } from '@/components/ui/Surface';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getToday } from '@/utils/dates';
@@ -108,19 +109,15 @@ function StatementActions({ period }: { period: GetStatementParams }): ReactNode
   return (
     <>
       <ErrorNotice error={share.error} />
-      <Row gap="sm" align="stretch">
-        <Stack fill>
-          <Button
-            variant="secondary"
-            label={t('statements.shareCsv')}
-            isLoading={share.isPending}
-            onPress={() => share.mutate(getStatementSource(period, 'csv'))}
-          />
-        </Stack>
-        <Stack fill>
-          <Button label={t('viewPdf')} onPress={openPdf} />
-        </Stack>
-      </Row>
+      <Columns>
+        <Button
+          variant="secondary"
+          label={t('statements.shareCsv')}
+          isLoading={share.isPending}
+          onPress={() => share.mutate(getStatementSource(period, 'csv'))}
+        />
+        <Button label={t('viewPdf')} onPress={openPdf} />
+      </Columns>
     </>
   );
 }

@@ -9,11 +9,12 @@ import { ReceiptPicker } from '@/components/expenses/ReceiptPicker';
 import { ContractField } from '@/components/outbox/ContractField';
 import { OutboxFormHeader } from '@/components/outbox/OutboxFormHeader';
 import { Button } from '@/components/ui/Button';
+import { Columns } from '@/components/ui/Columns';
 import { DiscardPrompt } from '@/components/ui/DiscardPrompt';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
-import { Row, Stack } from '@/components/ui/Stack';
+import { Stack } from '@/components/ui/Stack';
 import { useForm } from '@/hooks/useForm';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { type ItemContent, useOutboxForm } from '@/hooks/useOutboxForm';
@@ -79,26 +80,22 @@ export function ExpenseForm({
   }
 
   // The offline label is too long to share a row.
-  const ButtonLayout = isOnline ? Row : Stack;
+  const ButtonLayout = isOnline ? Columns : Stack;
   const footer = (
     <>
       <ErrorNotice error={form.submitError} />
-      <ButtonLayout gap="sm" align="stretch">
-        <Stack fill={isOnline}>
-          <Button
-            variant="secondary"
-            label={t('form.saveDraft')}
-            isDisabled={isBusy}
-            onPress={saveDraft}
-          />
-        </Stack>
-        <Stack fill={isOnline}>
-          <Button
-            label={t(isOnline ? 'form.submit' : 'outbox.sendLater')}
-            isLoading={isBusy}
-            onPress={form.submitForm}
-          />
-        </Stack>
+      <ButtonLayout gap="sm">
+        <Button
+          variant="secondary"
+          label={t('form.saveDraft')}
+          isDisabled={isBusy}
+          onPress={saveDraft}
+        />
+        <Button
+          label={t(isOnline ? 'form.submit' : 'outbox.sendLater')}
+          isLoading={isBusy}
+          onPress={form.submitForm}
+        />
       </ButtonLayout>
     </>
   );

@@ -28,7 +28,7 @@ export function InsuranceDependentsScreen({
       header={t('dependents.title')}
       footer={
         <>
-          <Row justify="space-between">
+          <Row wrap gap="xs" justify="space-between">
             <Typography color="textSecondary">{plan.name}</Typography>
             <Typography variant="name">
               {t('monthlyPrice', { amount: formatCents(totalCents) })}

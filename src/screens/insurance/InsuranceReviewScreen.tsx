@@ -89,7 +89,7 @@ function QuoteSummary({
           {t('review.today')}
         </Typography>
         <Typography variant="amountLarge">{total}</Typography>
-        <Typography variant="caption" color="textSecondary">
+        <Typography variant="caption" color="textSecondary" align="center">
           {t('review.balance', { amount: formatCents(quote.availableCents) })}
         </Typography>
       </Surface>

@@ -10,6 +10,7 @@ import { useLeaveBalances, useTimeOffRequests } from '@/api/timeOff.api';
 import { DocumentRows } from '@/components/documents/DocumentRows';
 import { InsuranceTile } from '@/components/insurance/InsuranceTile';
 import { TimeOffTile } from '@/components/timeOff/TimeOffTile';
+import { Columns } from '@/components/ui/Columns';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -17,7 +18,6 @@ import { TabHeader } from '@/components/ui/ScreenHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
-import { Row } from '@/components/ui/Stack';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { RowGroup } from '@/components/ui/Surface';
 import { ContractCard } from '@/components/work/ContractCard';
@@ -45,10 +45,10 @@ export function WorkScreen(): ReactNode {
       <QueryContent query={contracts} skeleton={<SkeletonBlock height={166} />}>
         {(data) => <CurrentContracts contracts={data} />}
       </QueryContent>
-      <Row align="stretch">
+      <Columns gap="md">
         <TimeOffTile contractId={activeContract?.id} />
         <InsuranceTile />
-      </Row>
+      </Columns>
       <SectionHeader title={t('documents.title')} />
       <RowGroup>
         <ListRow
