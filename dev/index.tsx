@@ -1,6 +1,5 @@
 /** The development entry point: the real app, with stand-ins for what this device lacks. */
 import './browserPolyfills';
-import './fontScale';
 
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';

@@ -1,5 +1,6 @@
 import {
   callApi,
+  getButton,
   getFact,
   getText,
   postDevTool,
@@ -25,9 +26,17 @@ test('payslips', async ({ page }) => {
   await signInAsSeededWorker(page);
   await captureQueryStates(page, 'documents/payslips', { link: '/payslips', apiPath: '/earnings' });
 
+  await page.getByRole('slider', { name: 'Pay by month' }).click();
+  await getButton(page, 'Next month').waitFor();
+  await captureScreen(page, 'documents/payslips-earlier-month');
+
   const { results } = await callApi(page, 'GET', '/payslips');
   const path = `/payslips/${results[0].id}`;
   await captureQueryStates(page, 'documents/payslip', { link: path, apiPath: path });
+
+  await pressButton(page, 'View PDF');
+  await getButton(page, 'Share').waitFor();
+  await captureScreen(page, 'documents/payslip-pdf');
 });
 
 test('statements and proof of income', async ({ page }) => {

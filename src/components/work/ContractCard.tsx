@@ -36,7 +36,10 @@ export function ContractCard({ contract }: { contract: Contract }): ReactNode {
               <Typography variant="caption" color="textSecondary">
                 {t('pay.total')}
               </Typography>
-              <Typography variant={total.length > MAX_LARGE_AMOUNT_LENGTH ? 'name' : 'amount'}>
+              <Typography
+                variant={total.length > MAX_LARGE_AMOUNT_LENGTH ? 'name' : 'amount'}
+                maxFontSizeMultiplier={1.3}
+              >
                 {total}
               </Typography>
             </Stack>

@@ -52,10 +52,10 @@ export function PayBreakdown({ employment }: { employment: Employment }): ReactN
           return (
             <Row key={id} accessible role="group" aria-label={`${name}: ${text}`} gap="sm">
               <View style={[styles.swatch, { backgroundColor: color }]} />
-              <Stack fill>
+              <Row fill wrap gap="xs" justify="space-between">
                 <Typography>{name}</Typography>
-              </Stack>
-              <Typography variant="bodyStrong">{text}</Typography>
+                <Typography variant="bodyStrong">{text}</Typography>
+              </Row>
             </Row>
           );
         })}

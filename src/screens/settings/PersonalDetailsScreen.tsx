@@ -61,7 +61,7 @@ function PersonalDetailsForm({ user }: { user: User }): ReactNode {
     <ScrollScreen header={t('profile.title')} footer={footer}>
       <Stack gap="sm" align="center">
         <Avatar name={user.fullName} size={80} />
-        <Typography variant="caption" color="textSecondary">
+        <Typography variant="caption" color="textSecondary" align="center">
           {t('profile.memberSince', { month: formatMonth(user.createdAt) })}
         </Typography>
       </Stack>
