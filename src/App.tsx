@@ -16,6 +16,7 @@ import { AppSwitcherListener } from '@/listeners/AppSwitcherListener';
 import { ConnectivityListener } from '@/listeners/ConnectivityListener';
 import { DeletionListener } from '@/listeners/DeletionListener';
 import { LiveUpdateListener } from '@/listeners/LiveUpdateListener';
+import { OfflineDataListener } from '@/listeners/OfflineDataListener';
 import { OutboxListener } from '@/listeners/OutboxListener';
 import { ProfileListener } from '@/listeners/ProfileListener';
 import { PushListener } from '@/listeners/PushListener';
@@ -47,7 +48,7 @@ export function App({ config, services, children }: AppProps): ReactNode {
             <AppearanceListener />
             <ConnectivityListener />
             <SessionStorageListener />
-            <ErrorBoundary>
+            <ErrorBoundary crashReports={services.crashReports}>
               {/* The key gives each user a new query cache and navigation state. */}
               <QueryProvider key={userId} userId={userId}>
                 <AppNavigation />
@@ -68,6 +69,7 @@ function SignedInListeners(): ReactNode {
     <>
       <AppSwitcherListener />
       <ProfileListener />
+      <OfflineDataListener />
       <OutboxListener />
       <LiveUpdateListener />
       <PushListener />

@@ -2,16 +2,18 @@ import { Component, type ErrorInfo, type PropsWithChildren, type ReactNode } fro
 
 import { clearPersistedCache } from '@/api/queryCache';
 import { RecoveryScreen } from '@/screens/recovery/RecoveryScreen';
-import { type Services, ServicesContext } from '@/services';
+import type { CrashReportService } from '@/services/crashReports';
 import { getAuthSession } from '@/store/auth.store';
+
+interface ErrorBoundaryProps extends PropsWithChildren {
+  crashReports: CrashReportService;
+}
 
 interface ErrorBoundaryState {
   hasError: boolean;
 }
 
-export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundaryState> {
-  static override contextType = ServicesContext;
-
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
   override state = { hasError: false };
 
   static getDerivedStateFromError(): ErrorBoundaryState {
@@ -19,7 +21,7 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
   }
 
   override componentDidCatch(error: Error, { componentStack }: ErrorInfo): void {
-    (this.context as Services).crashReports.reportError(error, componentStack);
+    this.props.crashReports.reportError(error, componentStack);
   }
 
   /** Drops the cached server data, which may be what failed to render. Drafts stay. */

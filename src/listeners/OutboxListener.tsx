@@ -2,10 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useContracts } from '@/api/contracts.api';
 import { useSendOutboxItem } from '@/api/outbox.api';
-import { useCountries } from '@/api/reference.api';
-import { useLeaveBalances } from '@/api/timeOff.api';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/services';
 import { useUserId } from '@/store/auth.store';
@@ -26,11 +23,6 @@ export function OutboxListener(): null {
   }, [userId]);
   useBackgroundDelivery(userId);
   useReceiptCleanup(userId);
-
-  // The forms need these while offline, so they are loaded before any form opens.
-  useContracts();
-  useCountries();
-  useLeaveBalances();
 
   return null;
 }

@@ -1,7 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 
-import { useCurrencies, useFxRates } from '@/api/reference.api';
 import { useSession, useUpdateProfile } from '@/api/session.api';
 import { getAuthSession, setAuthSession } from '@/store/auth.store';
 import { getDeviceTimeZone } from '@/utils/locale';
@@ -13,10 +12,6 @@ export function ProfileListener(): null {
   const isAwaitingInvitation = session?.awaiting;
   const profileTimeZone = session?.user.timeZone;
   const timeZone = useDeviceTimeZone();
-
-  // Forms need these while offline, so they are loaded before any form opens.
-  useCurrencies();
-  useFxRates();
 
   useEffect(() => {
     const authSession = getAuthSession();

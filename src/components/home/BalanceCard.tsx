@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Home } from '@/api/generated';
+import { FeatureCard } from '@/components/ui/FeatureCard';
 import { FernWatermark } from '@/components/ui/FernMark';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useAnimatedInteger } from '@/hooks/useAnimatedInteger';
 import { toggleBalanceVisibility, usePreferencesStore } from '@/store/preferences.store';
-import { radii, spacing } from '@/theme/metrics';
-import { createThemedStyles } from '@/theme/useColors';
+import { spacing } from '@/theme/metrics';
 import { formatShortDate } from '@/utils/dates';
 import { formatCents, HIDDEN_AMOUNT } from '@/utils/money';
 
@@ -19,7 +19,6 @@ export function BalanceCard({
   nextPayday,
 }: Pick<Home, 'wallet' | 'nextPayday'>): ReactNode {
   const { t } = useTranslation('activity');
-  const styles = useStyles();
   const isHidden = usePreferencesStore((state) => state.isBalanceHidden);
   const displayedCents = useAnimatedInteger(wallet.availableCents);
   const [dollars, cents] = formatCents(displayedCents).split(/(?=[.,]\d{2}\D*$)/);
@@ -30,7 +29,7 @@ export function BalanceCard({
   ];
 
   return (
-    <View style={styles.card}>
+    <FeatureCard gap="none" style={styles.card}>
       <FernWatermark size={210} right={-50} top={-24} />
       <Touchable
         aria-label={t(isHidden ? 'home.showBalance' : 'home.hideBalance')}
@@ -63,18 +62,12 @@ export function BalanceCard({
       <Typography variant="caption" color="onBrandSecondary" style={styles.details}>
         {details.filter(Boolean).join(' · ') || t('home.heldInDollars')}
       </Typography>
-    </View>
+    </FeatureCard>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  card: {
-    overflow: 'hidden',
-    padding: spacing.lg + spacing.xs,
-    paddingTop: spacing.xs,
-    borderRadius: radii.featureCard,
-    backgroundColor: colors.brand,
-  },
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.xs },
   // On a phone, the line height of nested text applies to the whole line.
   cents: { lineHeight: undefined },
   toggle: {
@@ -86,4 +79,4 @@ const useStyles = createThemedStyles((colors) => ({
     zIndex: 1,
   },
   details: { marginTop: spacing.md },
-}));
+});

@@ -19,7 +19,7 @@ import { AmountInput } from '@/components/withdrawals/AmountInput';
 import { DestinationRow } from '@/components/withdrawals/DestinationRow';
 import { DestinationSheet } from '@/components/withdrawals/DestinationSheet';
 import { TRANSITION_MS } from '@/theme/metrics';
-import { formatCents, formatRoundCents, toAmountInput, toDecimalString, USD } from '@/utils/money';
+import { formatCents, formatRoundCents, toDollarInput } from '@/utils/money';
 
 import { validateWithdrawalAmount } from './validateWithdrawalAmount';
 
@@ -101,7 +101,7 @@ export function WithdrawAmountScreen({
         <ChoiceChip
           label={t('amount.all')}
           isSelected={availableCents === amountCents}
-          onPress={() => setAmountText(toAmountInput(toDecimalString(availableCents, USD.digits)))}
+          onPress={() => setAmountText(toDollarInput(availableCents))}
         />
       </Row>
       <CurrencyField
