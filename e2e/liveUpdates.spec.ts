@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 
 import type { Page } from '@playwright/test';
 
+import config from '../playwright.config';
 import { SERVER_URL } from './support/addresses';
 import {
   getButton,
@@ -13,7 +14,6 @@ import {
 } from './support/app';
 import { expect, test } from './support/fixtures';
 import { signInOnOtherDevice } from './support/server';
-import config from '../playwright.config';
 
 /** Signs in and waits for the socket, so that only a live update can change Home afterwards. */
 async function openHome(page: Page) {
