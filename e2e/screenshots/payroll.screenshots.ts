@@ -4,6 +4,7 @@ import {
   getFact,
   getText,
   postDevTool,
+  pressButton,
   signInAsNewWorker,
   signInAsSeededWorker,
 } from '../support/app';
