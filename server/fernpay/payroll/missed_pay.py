@@ -7,7 +7,7 @@ from django.db.models.expressions import CombinedExpression
 
 from fernpay.contracts.models import Contract, ContractType, Employer
 from fernpay.core.dates import ONE_DAY
-from fernpay.payroll.models import PayrollRun, Payslip
+from fernpay.payroll.models import PayrollRun, Payslip, RunKind
 from fernpay.payroll.selectors import get_paid_runs
 
 ISO_SATURDAY = 6
@@ -18,6 +18,7 @@ def get_runs_with_missed_contracts(*, employer: Employer) -> QuerySet[PayrollRun
     """Return one run per paid period in which a signed contract has unpaid working days."""
     return (
         get_paid_runs(employer=employer)
+        .exclude(kind=RunKind.OFF_CYCLE)
         .annotate(first_working_day=_skip_weekend("start_date"))
         .filter(Exists(_get_late_contracts(employer)) | Exists(_get_extended_payslips()))
         .order_by("start_date", "kind")
