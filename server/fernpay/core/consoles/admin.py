@@ -15,6 +15,7 @@ from django.utils.text import capfirst
 from unfold.admin import ModelAdmin
 
 from fernpay.core.consoles.forms import ActionForm
+from fernpay.core.consoles.pagination import DeferredJoinPaginator
 from fernpay.core.consoles.sections import Link, Section
 from fernpay.core.errors import DomainError
 from fernpay.core.idempotency import run_once
@@ -43,6 +44,7 @@ class ServiceAdmin(ModelAdmin):
     change_list_template = "core/consoles/list.html"
     empty_value_display = "—"
     list_per_page = 50
+    paginator = DeferredJoinPaginator
     show_facets = ShowFacets.NEVER
     show_full_result_count = False
 
