@@ -1,4 +1,10 @@
-import { formatLongDate, formatRelativeDay, toCalendarDate, toLocalDate } from './dates';
+import {
+  formatDayTitle,
+  formatLongDate,
+  formatRelativeDay,
+  toCalendarDate,
+  toLocalDate,
+} from './dates';
 
 afterEach(() => jest.useRealTimers());
 
@@ -19,4 +25,14 @@ it.each([
   jest.useFakeTimers({ now: new Date(2027, 0, 8, 9) });
 
   expect(formatRelativeDay(date)).toBe(expected);
+});
+
+it('changes a cached day title at midnight', () => {
+  jest.useFakeTimers({ now: new Date(2027, 0, 8, 23) });
+  const timestamp = new Date().toISOString();
+  formatDayTitle(timestamp);
+
+  jest.setSystemTime(new Date(2027, 0, 9));
+
+  expect(formatDayTitle(timestamp)).toBe('Yesterday');
 });

@@ -9,6 +9,8 @@ const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
 // Constructing a DateTimeFormat is slow on Hermes, and lists format a date for each row.
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
+const dayTitles = new Map<string, string>();
+
 export function formatDateParts(date: string, options: Intl.DateTimeFormatOptions): string {
   const key = JSON.stringify(options);
   const dateFormat =
@@ -60,6 +62,14 @@ export function formatRelativeDay(date: string): string {
   }
   const isYesterday = moment().subtract(1, 'day').isSame(date, 'day');
   return isYesterday ? t('dates.yesterday') : formatShortDate(date);
+}
+
+/** `formatRelativeDay` with a cache, because a list regroups all its rows for each new page. */
+export function formatDayTitle(timestamp: string): string {
+  const key = `${new Date().toDateString()} ${new Date(timestamp).toDateString()}`;
+  const title = dayTitles.get(key) ?? formatRelativeDay(timestamp);
+  dayTitles.set(key, title);
+  return title;
 }
 
 /** "09:12" */

@@ -12,7 +12,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { groupIntoSections, SectionedList } from '@/components/ui/SectionedList';
 import { Row } from '@/components/ui/Stack';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { formatRelativeDay, formatTime } from '@/utils/dates';
+import { formatDayTitle, formatTime } from '@/utils/dates';
 
 const SEARCH_DEBOUNCE_MS = 250;
 
@@ -26,8 +26,7 @@ export function TransactionsScreen({
   const search = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS) || undefined;
   const transactions = useTransactions({ ...route.params, type, status, search });
   const sections = useMemo(
-    () =>
-      groupIntoSections(transactions.data ?? [], ({ createdAt }) => formatRelativeDay(createdAt)),
+    () => groupIntoSections(transactions.data ?? [], ({ createdAt }) => formatDayTitle(createdAt)),
     [transactions.data],
   );
 
