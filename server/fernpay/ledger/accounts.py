@@ -2,6 +2,7 @@ from collections.abc import Iterable
 from typing import Any
 
 from django.db import transaction
+from django.db.models import QuerySet
 
 from fernpay.core.errors import DomainError
 from fernpay.ledger.models import AccountKind, LedgerAccount, SystemAccount, Wallet
@@ -36,14 +37,17 @@ def get_wallet(*, user: User) -> Wallet:
     return Wallet.objects.select_related("available_account", "pending_account").get(user=user)
 
 
-def lock_accounts(account_ids: Iterable[int]) -> dict[int, LedgerAccount]:
-    """Lock the accounts that store a balance, in primary key order to prevent deadlocks."""
-    accounts = (
+def select_accounts_for_update(account_ids: Iterable[int]) -> QuerySet[LedgerAccount]:
+    """Select the accounts that store a balance, in primary key order to prevent deadlocks."""
+    return (
         LedgerAccount.objects.filter(id__in=set(account_ids) - set(SystemAccount))
         .order_by("id")
         .select_for_update(no_key=True)
     )
-    return {account.id: account for account in accounts}
+
+
+def lock_accounts(account_ids: Iterable[int]) -> dict[int, LedgerAccount]:
+    return {account.id: account for account in select_accounts_for_update(account_ids)}
 
 
 def lock_wallet(*, user: User) -> Wallet:

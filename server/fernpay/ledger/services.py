@@ -1,5 +1,6 @@
 from collections import Counter
 from collections.abc import Sequence
+from typing import cast
 
 from django.db.models import BigIntegerField, Func, JSONField, TextField, Value
 from django.db.models.functions import Cast
@@ -8,7 +9,7 @@ from django.utils import timezone
 
 from fernpay.core.errors import DomainError
 from fernpay.core.money import format_money
-from fernpay.ledger.accounts import lock_accounts
+from fernpay.ledger.accounts import select_accounts_for_update
 from fernpay.ledger.models import (
     UNSETTLED_STATUSES,
     HeldCredit,
@@ -38,13 +39,16 @@ def post_transfers(transfers: Sequence[Transfer]) -> None:
 
     This is the only code that changes a balance.
     """
-    accounts = lock_accounts(
+    accounts = select_accounts_for_update(
         account_id
         for transfer in transfers
         for account_id in (transfer.source_id, transfer.destination_id)
     )
-    held_credits = _redirect_closed_account_credits(transfers, accounts)
-    new_balances = _compute_balances(transfers, accounts)
+    rows = list(accounts.values_list("id", "balance_cents", "is_closed"))
+    balances = {account_id: cast(int, balance_cents) for account_id, balance_cents, _ in rows}
+    closed_account_ids = {account_id for account_id, _, is_closed in rows if is_closed}
+    held_credits = _redirect_closed_account_credits(transfers, closed_account_ids)
+    new_balances = _compute_balances(transfers, balances)
 
     Transfer.objects.bulk_create(transfers, batch_size=BATCH_SIZE)
     _save_balances(new_balances)
@@ -95,9 +99,8 @@ def pay_out_held_credit(*, held_credit: HeldCredit, reference: str) -> None:
 
 
 def _redirect_closed_account_credits(
-    transfers: Sequence[Transfer], accounts: dict[int, LedgerAccount]
+    transfers: Sequence[Transfer], closed_account_ids: set[int]
 ) -> list[HeldCredit]:
-    closed_account_ids = {account.id for account in accounts.values() if account.is_closed}
     held_credits = []
     for transfer in transfers:
         if transfer.destination_id in closed_account_ids:
@@ -106,9 +109,7 @@ def _redirect_closed_account_credits(
     return held_credits
 
 
-def _compute_balances(
-    transfers: Sequence[Transfer], accounts: dict[int, LedgerAccount]
-) -> dict[int, int]:
+def _compute_balances(transfers: Sequence[Transfer], balances: dict[int, int]) -> dict[int, int]:
     """Return the balance in cents after `transfers`, by account ID."""
     change_cents: Counter[int] = Counter()
     for transfer in transfers:
@@ -118,13 +119,11 @@ def _compute_balances(
         change_cents[transfer.destination_id] += transfer.amount_cents
 
     new_balances = {}
-    for account in accounts.values():
-        balance_cents = account.get_balance_cents() + change_cents[account.id]
-        if balance_cents < 0:
-            raise InsufficientFundsError(
-                balance_cents=account.get_balance_cents(), missing_cents=-balance_cents
-            )
-        new_balances[account.id] = balance_cents
+    for account_id, balance_cents in balances.items():
+        new_cents = balance_cents + change_cents[account_id]
+        if new_cents < 0:
+            raise InsufficientFundsError(balance_cents=balance_cents, missing_cents=-new_cents)
+        new_balances[account_id] = new_cents
     return new_balances
 
 
