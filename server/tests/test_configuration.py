@@ -80,3 +80,7 @@ def test_no_migration_is_missing(db, capsys):
     call_command("makemigrations", "--dry-run")
 
     assert capsys.readouterr().out == "No changes detected\n"
+
+
+def test_last_middleware_is_synchronous_only(settings):
+    assert not getattr(import_string(settings.MIDDLEWARE[-1]), "async_capable", False)

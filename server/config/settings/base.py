@@ -59,7 +59,6 @@ MIDDLEWARE = [
     "fernpay.core.request_log.RequestLogMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
-    "fernpay.core.no_store.NoStoreMiddleware",
     "fernpay.core.limits.BodySizeLimitMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
@@ -68,6 +67,9 @@ MIDDLEWARE = [
     "django.contrib.messages.middleware.MessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "allauth.account.middleware.AccountMiddleware",
+    # The last one must be synchronous only. Otherwise Django runs those above it in the event
+    # loop, and switches threads for each of their hooks.
+    "fernpay.core.no_store.NoStoreMiddleware",
 ]
 
 ROOT_URLCONF = "config.urls"
