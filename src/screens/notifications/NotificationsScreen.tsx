@@ -12,7 +12,7 @@ import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { StackHeader } from '@/components/ui/ScreenHeader';
 import { groupIntoSections, SectionedList } from '@/components/ui/SectionedList';
 import { showErrorToast, showToast } from '@/store/toast.store';
-import { formatRelativeDay } from '@/utils/dates';
+import { formatDayTitle } from '@/utils/dates';
 
 export function NotificationsScreen(): ReactNode {
   const { t } = useTranslation('notifications');
@@ -23,8 +23,7 @@ export function NotificationsScreen(): ReactNode {
   const { mutate: markRead } = useMarkRead();
   const newestId = notifications.data?.[0]?.id;
   const sections = useMemo(
-    () =>
-      groupIntoSections(notifications.data ?? [], ({ createdAt }) => formatRelativeDay(createdAt)),
+    () => groupIntoSections(notifications.data ?? [], ({ createdAt }) => formatDayTitle(createdAt)),
     [notifications.data],
   );
 
