@@ -13,6 +13,7 @@ import json
 import logging
 from typing import Any
 
+from autobahn.exception import Disconnected
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
 from django.db import Error as DatabaseError
@@ -51,6 +52,8 @@ class LiveConsumer(AsyncWebsocketConsumer):
         except RedisError as error:
             logger.warning("Closing a socket because the channel layer failed: %r", error)
             await send({"type": "websocket.close", "code": CloseCode.RECONNECT})
+        except Disconnected:
+            logger.debug("The client closed its socket before a message was sent")
         finally:
             self._cancel_timer()
             if self.is_authenticated:
