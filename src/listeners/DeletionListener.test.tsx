@@ -26,7 +26,9 @@ it.each([
       buildDeletionOverview({ deletionStatus: 'requested', dueAt }),
     );
     mockRefusal('delete', '/me/deletion', { code: 'invalid_session' }, 401);
-    await renderApp({ link: 'settings/delete' });
+    await renderApp({ link: 'settings' });
+    // The row shows its status once the session, which the listener reads, has loaded.
+    await pressButton(/Requested/);
 
     await pressButton('Cancel request');
 
