@@ -36,7 +36,10 @@ export function AutoWithdrawFormScreen({
     validationSchema: createRuleSchema(minimumCents),
     onSubmit: async (values) => {
       await saveRule.mutateAsync(toTermsRequest(values));
-      navigation.goBack();
+      // The worker may have closed the form during the request.
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     },
   });
   const sentCents = estimateSentCents(form.values, lastPayCents ?? 0, minimumCents);

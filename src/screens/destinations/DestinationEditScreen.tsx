@@ -29,7 +29,10 @@ export function DestinationEditScreen({
   async function saveDestination(request: NewDestinationRequest): Promise<void> {
     await update.mutateAsync(request);
     showToast(t('destinations.saved'));
-    navigation.goBack();
+    // The worker may have closed the form during the request.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   if (!destination || !method) {

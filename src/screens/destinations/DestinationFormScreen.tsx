@@ -37,6 +37,10 @@ export function DestinationFormScreen({
   async function saveDestination(request: NewDestinationRequest): Promise<void> {
     const destination = await creation.mutateAsync(request);
     showToast(t('destinations.added'));
+    // The worker may have closed the form during the request.
+    if (!navigation.isFocused()) {
+      return;
+    }
     // popTo replaces this screen if the amount step is not open yet.
     navigation.dispatch(
       isForWithdrawal ? StackActions.popTo('WithdrawAmount', { destination }) : StackActions.pop(),

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { UnmaskedDestination } from '@/api/generated';
 import { buildDestination, PAYOUT_TERMS } from '@/testing/fixtures/withdrawals';
@@ -103,4 +103,23 @@ it('deletes a destination after confirmation', async () => {
 
   await screen.findByText('Destination deleted');
   expect(requests).toHaveLength(1);
+});
+
+it('stays on the list when a save ends after its form was closed', async () => {
+  mockEndpoint('post', '/destinations', buildDestination());
+  const { deviceAuthentication } = await renderApp({ link: 'destinations' });
+  let resolveAuthentication;
+  jest
+    .mocked(deviceAuthentication.authenticate)
+    .mockReturnValue(new Promise((resolve) => (resolveAuthentication = resolve)));
+  await pressButton('Add a destination');
+  await pressButton(/^Wise.*fee/);
+  await fillField(EMAIL_LABEL, 'amara@example.com');
+  await pressButton('Save destination');
+  await pressButton('Close');
+
+  await act(async () => resolveAuthentication('confirmed'));
+
+  await screen.findByText('Destination added');
+  expect(screen.getByRole('heading', { name: 'Destinations' })).toBeVisible();
 });
