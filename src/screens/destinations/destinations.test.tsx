@@ -113,7 +113,7 @@ it('stays on the list when a save ends after its form was closed', async () => {
     .mocked(deviceAuthentication.authenticate)
     .mockReturnValue(new Promise((resolve) => (resolveAuthentication = resolve)));
   await pressButton('Add a destination');
-  await pressButton(/^Wise.*fee/);
+  await pressButton('Wise');
   await fillField(EMAIL_LABEL, 'amara@example.com');
   await pressButton('Save destination');
   await pressButton('Close');
