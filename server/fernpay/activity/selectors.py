@@ -3,7 +3,6 @@ from datetime import date
 
 from fernpay.contracts.models import Contract, ContractStatus
 from fernpay.contracts.pay_calendar import get_next_payday
-from fernpay.ledger.accounts import get_wallet
 from fernpay.ledger.models import Transaction, Wallet
 from fernpay.users.models import User
 
@@ -31,7 +30,7 @@ class Home:
 
 
 def get_home(*, user: User) -> Home:
-    wallet = get_wallet(user=user)
+    wallet = user.wallet
     transactions = wallet.transactions.order_by("-created_at", "-id")[:RECENT_TRANSACTION_COUNT]
     contracts = list(user.contracts.select_related("employer").only(*CONTRACT_FIELDS))
     today = user.get_today()

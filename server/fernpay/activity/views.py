@@ -3,6 +3,7 @@ from uuid import UUID
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema, extend_schema_view
+from rest_framework.authentication import BaseAuthentication
 from rest_framework.generics import ListAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -17,12 +18,17 @@ from fernpay.activity.serializers import (
 )
 from fernpay.core.pagination import NewestFirstPagination
 from fernpay.ledger.models import Transaction
-from fernpay.users.authentication import get_user
+from fernpay.users.authentication import SessionTokenAuthentication, get_user
 
 
 class HomeView(APIView):
     # Requests share one instance: building its fields costs more than rendering with them.
     serializer = HomeSerializer()
+
+    def get_authenticators(self) -> list[BaseAuthentication]:
+        """Select the wallet's balances with the session, which saves a query."""
+        related_fields = ["user__wallet__available_account", "user__wallet__pending_account"]
+        return [SessionTokenAuthentication(related_fields)]
 
     @extend_schema(operation_id="getHome", responses=HomeSerializer)
     def get(self, request: Request) -> Response:

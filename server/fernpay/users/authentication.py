@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from typing import Any, cast
 
 from django.conf import settings
@@ -16,8 +17,11 @@ from fernpay.users.sessions import SESSION_ID_CLAIM, get_active_sessions, record
 class SessionTokenAuthentication(TokenAuthentication):
     keyword = "Bearer"
 
+    def __init__(self, related_fields: Sequence[str] = ()) -> None:
+        self.related_fields = related_fields
+
     def authenticate_credentials(self, key: str) -> tuple[User, DeviceSession]:
-        session = find_session(key)
+        session = find_session(key, self.related_fields)
         if session is None:
             raise AuthenticationFailed
         record_session_use(session=session)
@@ -30,16 +34,20 @@ class SessionTokenScheme(SimpleJWTScheme):
     priority = 1
 
 
-def find_session(session_token: str) -> DeviceSession | None:
-    """Return the session of `session_token`, or None if it is invalid, expired or revoked."""
+def find_session(session_token: str, related_fields: Sequence[str] = ()) -> DeviceSession | None:
+    """Return the session of `session_token`, or None if it is invalid, expired or revoked.
+
+    The same query selects the session's user and its `related_fields`.
+    """
+    sessions = get_active_sessions().select_related("user", *related_fields)
     # simplejwt's own settings hold one key, so rotating SECRET_KEY would sign every worker out.
     for signing_key in [settings.SECRET_KEY, *settings.SECRET_KEY_FALLBACKS]:
         backend = TokenBackend(api_settings.ALGORITHM, cast(str, signing_key))
         try:
             session_id = backend.decode(cast(Any, session_token))[SESSION_ID_CLAIM]
-        except TokenBackendError:
+            return sessions.get(id=session_id)
+        except (TokenBackendError, DeviceSession.DoesNotExist):
             continue
-        return get_active_sessions().select_related("user").filter(id=session_id).first()
     return None
 
 

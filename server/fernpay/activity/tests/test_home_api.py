@@ -38,7 +38,7 @@ def test_home_lists_contract_that_awaits_signature(api_client, worker):
 
 
 @pytest.mark.parametrize("row_count", [1, 30])
-def test_home_takes_at_most_five_queries(
+def test_home_takes_at_most_four_queries(
     api_client, worker, row_count, time_machine, django_assert_max_num_queries
 ):
     for _ in range(row_count):
@@ -47,5 +47,5 @@ def test_home_takes_at_most_five_queries(
     # After an hour, the request also updates the session's last_used_at.
     time_machine.move_to(timezone.now() + timedelta(hours=2))
 
-    with django_assert_max_num_queries(5):
+    with django_assert_max_num_queries(4):
         api_client.get("/home")
