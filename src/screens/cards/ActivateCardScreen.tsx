@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useActivateCard } from '@/api/cards.api';
+import { hasErrorCode } from '@/api/errors';
 import { CardFormLayout } from '@/components/cards/CardFormLayout';
 import {
   createFourDigitSchema,
@@ -21,6 +22,8 @@ export function ActivateCardScreen({ route }: StaticScreenProps<{ cardId: string
     validationSchema: createPinSchema().shape({ last4: createFourDigitSchema() }),
     onSubmit: ({ last4, pin }) => activateCard.mutateAsync({ last4, pin }),
   });
+  // The last4 field shows this error.
+  const submitError = hasErrorCode(form.submitError, 'wrong_last4') ? undefined : form.submitError;
 
   if (activateCard.isSuccess) {
     return <ResultScreen title={t('activation.doneTitle')} message={t('activation.doneMessage')} />;
@@ -30,7 +33,7 @@ export function ActivateCardScreen({ route }: StaticScreenProps<{ cardId: string
       title={t('activation.title')}
       message={t('activation.message')}
       submitLabel={t('activation.submit')}
-      form={form}
+      form={{ ...form, submitError }}
     >
       <FourDigitField label={t('activation.last4')} {...form.bindField('last4')} />
       <PinFields bindField={form.bindField} />

@@ -63,6 +63,22 @@ it('keeps the typed PIN when the server refuses the last 4 digits', async () => 
   expect(screen.getByLabelText('New PIN')).toHaveDisplayValue('4071');
 });
 
+it('shows the error for wrong last 4 digits once', async () => {
+  const reason = '4 attempts left.';
+  mockRefusal('post', '/cards/physical-1/activate', {
+    code: 'wrong_last4',
+    reason,
+    fieldErrors: { last4: [reason] },
+  });
+  await renderApp({ link: 'cards/physical-1/activate' });
+  await fillField('Last 4 digits', '0000');
+  await fillPins('4071');
+
+  await pressButton('Activate');
+
+  expect(await screen.findAllByText(reason)).toHaveLength(1);
+});
+
 it.each(['407', '40a1'])('refuses the PIN %s', async (pin) => {
   await renderApp({ link: 'cards/physical-1/pin' });
   await fillPins(pin);
