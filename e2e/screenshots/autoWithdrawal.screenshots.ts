@@ -24,6 +24,10 @@ test('auto-withdraw', async ({ page }) => {
   await getText(page, 'Choose where to send your pay.').waitFor();
   await captureScreen(page, 'autoWithdrawal/form-invalid');
 
+  await pressButton(page, /^Send to/);
+  await captureScreen(page, 'autoWithdrawal/destinations');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+
   await choosePercentageForWise(page, '75%');
   await captureScreen(page, 'autoWithdrawal/form');
 

@@ -12,6 +12,7 @@ import {
   signInAsSeededWorker,
 } from '../support/app';
 import {
+  fillPins,
   markCardOrder,
   showPhysicalCard,
   submitActivation,
@@ -79,7 +80,7 @@ test('frozen card with a long name, at a high limit', async ({ page }) => {
   await captureScreen(page, 'cards/frozen');
 });
 
-test('card order', async ({ page, openConsole }) => {
+test('physical card, from order to replacement', async ({ page, openConsole }) => {
   const { email } = await signInAsNewWorker(page);
   const operatorPage = await openConsole(OPERATOR_EMAIL);
   await openTab(page, 'Cards');
@@ -111,12 +112,26 @@ test('card order', async ({ page, openConsole }) => {
   await captureScreen(page, 'cards/delivered');
   await pressButton(page, 'Activate card');
   await submitActivation(page, last4 === '0000' ? '0001' : '0000', '4071');
-  await getText(page, /attempts left/)
-    .first()
-    .waitFor();
+  await getText(page, /attempts left/).waitFor();
   await captureScreen(page, 'cards/activation-refused');
 
   await submitActivation(page, last4, '4071');
   await getText(page, 'Your card is ready').waitFor();
   await captureScreen(page, 'cards/activated');
+
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Change PIN');
+  await fillPins(page, '8265');
+  await pressButton(page, 'Save PIN');
+  await confirmIdentity(page);
+  await getText(page, 'PIN changed').waitFor();
+  await captureScreen(page, 'cards/pin-changed');
+
+  await pressButton(page, 'Done');
+  await pressButton(page, /Report lost or stolen/);
+  await pressButton(page, 'Continue to address');
+  await pressButton(page, 'Cancel and replace');
+  await confirmIdentity(page);
+  await getText(page, 'New card ordered').waitFor();
+  await captureScreen(page, 'cards/replaced');
 });

@@ -44,6 +44,9 @@ test('expense form', async ({ page }) => {
 
   await openExpenseForm(page);
   await captureScreen(page, 'expenses/form');
+  await pressButton(page, /^Currency/);
+  await captureScreen(page, 'expenses/currencies');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await pressButton(page, 'Submit');
   await captureScreen(page, 'expenses/form-invalid');
 

@@ -30,10 +30,14 @@ export async function markCardOrder(
   return description.match(/\d{4}/)?.[0] ?? '';
 }
 
-export async function submitActivation(page: Page, last4: string, pin: string) {
-  await fillField(page, 'Last 4 digits', last4);
+export async function fillPins(page: Page, pin: string) {
   await page.getByLabel('New PIN').fill(pin);
   await page.getByLabel('Repeat PIN').fill(pin);
+}
+
+export async function submitActivation(page: Page, last4: string, pin: string) {
+  await fillField(page, 'Last 4 digits', last4);
+  await fillPins(page, pin);
   await pressButton(page, 'Activate');
   await confirmIdentity(page);
 }
