@@ -167,6 +167,6 @@ def _build_payments(contract: Contract) -> Table:
         "Milestones and adjustments",
         ["Description", "Status", "Amount"],
         rows,
-        empty_text="Once the contract is signed, add these under “Change pay”.",
+        empty_text="None yet. On a signed contract, add these under “Change pay”.",
         is_half_width=True,
     )
