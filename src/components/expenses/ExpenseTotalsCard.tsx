@@ -6,7 +6,6 @@ import { Figure } from '@/components/ui/Figure';
 import { Row } from '@/components/ui/Stack';
 import { Surface } from '@/components/ui/Surface';
 import type { ExpenseTotals } from '@/screens/expenses/expenseList';
-import type { ColorName } from '@/theme/colors';
 import { useColors } from '@/theme/useColors';
 import { formatShortDate } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
@@ -23,25 +22,23 @@ export function ExpenseTotalsCard({
   const approvedLabel = expectedPayDate
     ? t('list.comingOn', { date: formatShortDate(expectedPayDate) })
     : t('list.toBePaid');
+  const submittedAmount = formatCents(submittedCents);
+  const approvedAmount = formatCents(approvedCents);
+  const amountLength = Math.max(submittedAmount.length, approvedAmount.length);
+  const variant = amountLength > MAX_LARGE_AMOUNT_LENGTH ? 'name' : 'amount';
   return (
     <Surface>
       <Row align="stretch">
-        <Total label={t('list.inReview')} amountCents={submittedCents} color="text" />
+        <Figure fill label={t('list.inReview')} value={submittedAmount} variant={variant} />
         <View style={{ width: 1, backgroundColor: colors.border }} />
-        <Total label={approvedLabel} amountCents={approvedCents} color="success" />
+        <Figure
+          fill
+          label={approvedLabel}
+          value={approvedAmount}
+          variant={variant}
+          color="success"
+        />
       </Row>
     </Surface>
   );
-}
-
-interface TotalProps {
-  label: string;
-  amountCents: number;
-  color: ColorName;
-}
-
-function Total({ label, amountCents, color }: TotalProps): ReactNode {
-  const amount = formatCents(amountCents);
-  const variant = amount.length > MAX_LARGE_AMOUNT_LENGTH ? 'name' : 'amount';
-  return <Figure fill label={label} value={amount} variant={variant} color={color} />;
 }

@@ -11,7 +11,7 @@ import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { sizes } from '@/theme/metrics';
 
-const SKELETON = (
+const FORM_SKELETON = (
   <>
     <SkeletonBlock height={2 * sizes.input} />
     <SkeletonBlock height={sizes.input} radius="input" />
@@ -27,6 +27,7 @@ interface SignedContractGateProps {
   header: ReactNode;
   /** Further queries whose data the screen needs. */
   queries?: readonly QueryState[];
+  skeleton?: ReactNode;
   children: (contracts: SignedContracts) => ReactNode;
 }
 
@@ -34,6 +35,7 @@ interface SignedContractGateProps {
 export function SignedContractGate({
   header,
   queries = [],
+  skeleton = FORM_SKELETON,
   children,
 }: SignedContractGateProps): ReactNode {
   const { t } = useTranslation('expenses');
@@ -50,7 +52,7 @@ export function SignedContractGate({
   return (
     <ScrollScreen header={header}>
       {emptyQuery ? (
-        <QueryStatus query={emptyQuery} skeleton={SKELETON} />
+        <QueryStatus query={emptyQuery} skeleton={skeleton} />
       ) : (
         <EmptyState
           icon="document-text-outline"

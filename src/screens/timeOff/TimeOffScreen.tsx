@@ -13,10 +13,20 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { SectionedList } from '@/components/ui/SectionedList';
+import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { useOutboxItems } from '@/store/outbox.store';
 import type { TimeOffItem } from '@/store/outboxItem';
+import { sizes } from '@/theme/metrics';
 
 import { findCurrentBalance } from './timeOffRules';
+
+const SKELETON = (
+  <>
+    <SkeletonBlock height={sizes.input} radius="input" />
+    <SkeletonBlock height={280} />
+    <SkeletonBlock height={200} />
+  </>
+);
 
 export function TimeOffScreen({
   route,
@@ -24,7 +34,7 @@ export function TimeOffScreen({
   const { t } = useTranslation('timeOff');
   const balancesQuery = useLeaveBalances();
   return (
-    <SignedContractGate header={t('title')} queries={[balancesQuery]}>
+    <SignedContractGate header={t('title')} queries={[balancesQuery]} skeleton={SKELETON}>
       {(contracts) => (
         <TimeOffOverview contracts={contracts} initialContractId={route.params?.contractId} />
       )}
