@@ -3,7 +3,6 @@
 import json
 import time
 from collections.abc import Callable
-from functools import cache
 from types import SimpleNamespace
 from typing import Any
 
@@ -14,11 +13,7 @@ from google.auth import crypt, jwt
 
 KEY_ID = "development"
 ID_TOKEN_TTL_SECONDS = 3600
-
-
-@cache
-def get_private_key() -> rsa.RSAPrivateKey:
-    return rsa.generate_private_key(public_exponent=65537, key_size=2048)
+PRIVATE_KEY = rsa.generate_private_key(public_exponent=65537, key_size=2048)
 
 
 def create_id_token(*, email: str, full_name: str, **claim_overrides: Any) -> str:
@@ -35,11 +30,11 @@ def create_id_token(*, email: str, full_name: str, **claim_overrides: Any) -> st
         "iat": issued_at,
         "exp": issued_at + ID_TOKEN_TTL_SECONDS,
     }
-    token: bytes = jwt.encode(crypt.RSASigner(get_private_key(), KEY_ID), claims | claim_overrides)
+    token: bytes = jwt.encode(crypt.RSASigner(PRIVATE_KEY, KEY_ID), claims | claim_overrides)
     return token.decode()
 
 
 def get_fake_transport() -> Callable[..., SimpleNamespace]:
-    public_key = get_private_key().public_key().public_bytes(Encoding.PEM, PublicFormat.PKCS1)
+    public_key = PRIVATE_KEY.public_key().public_bytes(Encoding.PEM, PublicFormat.PKCS1)
     certificates = json.dumps({KEY_ID: public_key.decode()}).encode()
     return lambda url, method: SimpleNamespace(status=200, data=certificates)
