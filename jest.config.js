@@ -46,6 +46,7 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     createProject('ios', ['**/*.test.ts?(x)', '!**/*.android.test.ts?(x)']),
