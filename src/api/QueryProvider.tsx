@@ -26,7 +26,14 @@ interface QueryProviderProps {
 export function QueryProvider({ userId, children }: QueryProviderProps): ReactNode {
   const [client] = useState(createQueryClient);
   const [persister] = useState(() => createPersister(userId));
-  useEffect(() => () => client.clear(), [client]);
+  useEffect(() => {
+    persister.setWritable(true);
+    return () => {
+      // Otherwise the cleared cache would replace the stored one.
+      persister.setWritable(false);
+      client.clear();
+    };
+  }, [client, persister]);
   return (
     <PersistQueryClientProvider
       client={client}

@@ -18,8 +18,13 @@ export function shouldPersistQuery(query: Query): boolean {
   return query.meta?.isPersisted === true && query.state.data !== undefined;
 }
 
-export function createPersister(userId: string | undefined): Persister {
-  return createAsyncStoragePersister({
+interface CachePersister extends Persister {
+  setWritable: (isWritable: boolean) => void;
+}
+
+export function createPersister(userId: string | undefined): CachePersister {
+  let isWritable = true;
+  const persister = createAsyncStoragePersister({
     key: getStorageKey(userId),
     serialize: serializeCache,
     storage: {
@@ -27,12 +32,18 @@ export function createPersister(userId: string | undefined): Persister {
       removeItem: (key) => AsyncStorage.removeItem(key),
       // Writes are throttled, so one can arrive after sign-out has cleared the cache.
       setItem: async (key, value) => {
-        if (userId && getAuthSession()?.userId === userId) {
+        if (isWritable && userId && getAuthSession()?.userId === userId) {
           await AsyncStorage.setItem(key, value);
         }
       },
     },
   });
+  return {
+    ...persister,
+    setWritable: (value) => {
+      isWritable = value;
+    },
+  };
 }
 
 export function clearPersistedCache(userId: string): Promise<void> {

@@ -6,6 +6,8 @@ import { pressButton } from '@/testing/interactions';
 import { mockEndpoint, mockOutage } from '@/testing/mockServer';
 import { renderApp, setOnline, unmountApp } from '@/testing/renderApp';
 
+const PERSIST_THROTTLE_MS = 1000;
+
 async function fillPersistedCache() {
   await renderApp();
   await waitFor(async () =>
@@ -59,4 +61,12 @@ it('keeps the cached balance visible when the server fails', async () => {
 
   expect(await screen.findByText("Couldn't reach the server")).toBeVisible();
   expect(screen.getByLabelText('Available balance: $500.00')).toBeVisible();
+});
+
+it('keeps the stored cache after the app unmounts', async () => {
+  await fillPersistedCache();
+
+  await new Promise((resolve) => setTimeout(resolve, 2 * PERSIST_THROTTLE_MS));
+
+  expect(await AsyncStorage.getItem(`queryCache.${USER_ID}`)).toContain('availableCents');
 });
